@@ -1,0 +1,52 @@
+// The round clock is worked out from stored times, so sleep, restarts and hidden tabs can't drift it.
+import { isoInstant } from '../dates.js';
+import { beginPlay, seatedRound, withRound } from '../event/rounds.js';
+
+/** 'ready', 'running' or 'paused'. A clock that has run out is still 'running', at zero. */
+export function clockState({ clockStartedAt, clockPausedRemainingSec }) {
+  if (typeof clockPausedRemainingSec === 'number') return 'paused';
+  return clockStartedAt ? 'running' : 'ready';
+}
+
+/** Seconds left at `now` (in ms), with their fraction, never below zero. */
+export function secondsLeft({ roundMinutes }, round, now) {
+  const state = clockState(round);
+  if (state === 'paused') return round.clockPausedRemainingSec;
+  const elapsed = state === 'running' ? (now - Date.parse(round.clockStartedAt)) / 1000 : 0;
+  return Math.max(0, roundMinutes * 60 - elapsed);
+}
+
+/** 251.2 → "04:12" */
+export function formatClock(seconds) {
+  const whole = Math.ceil(seconds);
+  const twoDigits = (figure) => String(figure).padStart(2, '0');
+  return `${twoDigits(Math.floor(whole / 60))}:${twoDigits(whole % 60)}`;
+}
+
+const runningWith = (event, seconds, now) => ({
+  clockStartedAt: isoInstant(now - (event.roundMinutes * 60 - seconds) * 1000),
+  clockPausedRemainingSec: null,
+});
+
+const pausedWith = (seconds) => ({
+  clockStartedAt: null,
+  clockPausedRemainingSec: Math.ceil(seconds),
+});
+
+export function startClock(event, number, now) {
+  const seconds = secondsLeft(event, seatedRound(event, number), now);
+  return withRound(beginPlay(event, number), number, runningWith(event, seconds, now));
+}
+
+export const pauseClock = (event, number, now) =>
+  withRound(event, number, pausedWith(secondsLeft(event, seatedRound(event, number), now)));
+
+export const resetClock = (event, number) =>
+  withRound(event, number, { clockStartedAt: null, clockPausedRemainingSec: null });
+
+export function addClockMinutes(event, number, minutes, now) {
+  const round = seatedRound(event, number);
+  const seconds = Math.max(0, secondsLeft(event, round, now) + minutes * 60);
+  const running = clockState(round) === 'running';
+  return withRound(event, number, running ? runningWith(event, seconds, now) : pausedWith(seconds));
+}

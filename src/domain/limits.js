@@ -1,0 +1,15 @@
+export const LIMITS = {
+  players: 1000,
+  rounds: 12,
+  roundMinutes: 240,
+  handsPerCard: 24,
+  gamesPerRound: 8,
+  sessions: 104,
+  points: 99999,
+  nameLength: 40,
+  clubIdLength: 40,
+  titleLength: 60,
+  messageLength: 120,
+  rosterBytes: 5 * 1024 * 1024,
+  backupBytes: 100 * 1024 * 1024,
+};

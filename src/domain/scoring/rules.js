@@ -1,0 +1,22 @@
+// The two rule sets. Every number is the director's to edit; these are where they start.
+
+export const DEFAULT_RULES = {
+  payouts: {
+    system: 'payouts',
+    throwerTimes: 2,
+    othersTimes: 1,
+    selfPickTimes: 2,
+    jokerlessTimes: 2,
+    throwerByExposures: [0, 0, 10, 20, 20],
+    wallGame: 0,
+  },
+  points: {
+    system: 'points',
+    selfPickBonus: 10,
+    jokerlessBonus: 20,
+    throwerByExposures: [10, 10, 20, 25, 25],
+    wallGame: 10,
+  },
+};
+
+export const RULE_SET_NAMES = { payouts: 'Table payouts', points: 'Tournament points' };
