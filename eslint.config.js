@@ -39,6 +39,7 @@ export default defineConfig([
       // The resolver doesn't read packages' export maps; the bundlers check those imports.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
       'prefer-const': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },
   },
   {

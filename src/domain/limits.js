@@ -6,6 +6,8 @@ export const LIMITS = {
   gamesPerRound: 8,
   sessions: 104,
   points: 99999,
+  cardValue: 999,
+  reasonLength: 80,
   nameLength: 40,
   clubIdLength: 40,
   titleLength: 60,

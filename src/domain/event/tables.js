@@ -42,8 +42,14 @@ export const placeOf = (round, playerId) => indexByPlayer(round.seats).get(playe
 export const sitOutsOf = (round) =>
   round.seats.filter(({ sitOut }) => sitOut).map(({ playerId }) => playerId);
 
-/** The numbers of the tables that haven't handed in a card. */
+/** The numbers of the tables that haven't handed in all their scores. */
 export const owedTables = (round) =>
   tablesOf(round)
     .map(({ table }) => table)
-    .filter((table) => !cardOf(round, table));
+    .filter((table) => !cardOf(round, table) || cardOf(round, table).partial);
+
+/** The first owed table after `table`, going round the room; undefined when it is the last. */
+export function nextOwedTable(round, table = 0) {
+  const owed = owedTables(round).filter((other) => other !== table);
+  return owed.find((other) => other > table) ?? owed[0];
+}

@@ -136,5 +136,11 @@ export function createVault(store) {
       .flatMap(({ parts }) => Object.values(parts))
       .reduce((sum, [, , length]) => sum + length, 0);
 
-  return { open, read, commit, sweep, size };
+  /** Refuses commits until the next `open`. */
+  function close() {
+    index = null;
+    rootText = null;
+  }
+
+  return { open, close, read, commit, sweep, size };
 }

@@ -1,0 +1,66 @@
+// Reads the device's records at start-up, and keeps this window in step with the others.
+import { create } from 'zustand';
+import { joinWindows } from '../service/windows';
+import { rereadOpenEvents } from './events';
+import { notify } from './notices';
+import { loadSavedStores } from './savedStore';
+import { inTurn, saveNow, useSaving, vault } from './saving';
+
+const READ_ATTEMPTS = 3;
+
+/** `services` is what the entry point handed in: `{ billing, firebase }`, each possibly null. */
+export const useStartup = create(() => ({ ready: false, error: null, services: null }));
+
+let windows = null;
+
+// The leading window may replace a record in the middle of a read, so a failure gets another try.
+async function readAll(attemptsLeft = READ_ATTEMPTS) {
+  try {
+    await vault.open();
+    await loadSavedStores();
+    await rereadOpenEvents();
+  } catch (error) {
+    if (attemptsLeft === 1) throw error;
+    await readAll(attemptsLeft - 1);
+  }
+}
+
+async function readOrReport() {
+  try {
+    await inTurn(readAll);
+    useStartup.setState({ error: null });
+  } catch (error) {
+    vault.close();
+    useStartup.setState({ error });
+  }
+}
+
+async function becomeLeader() {
+  await readOrReport();
+  useSaving.setState({ leading: true });
+  inTurn(vault.sweep).catch(() => {});
+}
+
+export async function start(services) {
+  if (useStartup.getState().services) return;
+  useStartup.setState({ services });
+  windows = await joinWindows({
+    onLead: becomeLeader,
+    onFollow: () => useSaving.setState({ leading: false }),
+    // If this read loses a race, the save that beat it is about to be announced.
+    onSaved: () => inTurn(readAll).catch(() => {}),
+    onRefused: () =>
+      notify('The other tab has changes that aren’t saved. Go on there.', { tone: 'error' }),
+    readyToYield: saveNow,
+  });
+  if (!useSaving.getState().leading) await readOrReport();
+  useSaving.subscribe((now, before) => now.commits > before.commits && windows.announceSave());
+  useStartup.setState({ ready: true });
+}
+
+export const retryStart = readOrReport;
+
+/** With storage unreadable, the room can still be run from memory and saved as a backup file. */
+export const carryOnUnsaved = () => useStartup.setState({ error: null });
+
+export const takeOver = () => windows.takeOver();
