@@ -41,7 +41,8 @@ async function becomeLeader() {
   inTurn(vault.sweep).catch(() => {});
 }
 
-export async function start(services) {
+/** Runs once. The `backgroundJobs` start when the device's records have been read. */
+export async function start(services, backgroundJobs) {
   if (useStartup.getState().services) return;
   useStartup.setState({ services });
   windows = await joinWindows({
@@ -56,6 +57,7 @@ export async function start(services) {
   if (!useSaving.getState().leading) await readOrReport();
   useSaving.subscribe((now, before) => now.commits > before.commits && windows.announceSave());
   useStartup.setState({ ready: true });
+  backgroundJobs.forEach((startJob) => startJob());
 }
 
 export const retryStart = readOrReport;

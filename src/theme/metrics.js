@@ -8,3 +8,7 @@ export const TOUCH_TARGET = 44;
 
 /** Window widths at which the side rail, and then side panels, appear. */
 export const BREAKPOINTS = { rail: 760, panels: 1180 };
+
+export const RAIL_WIDTH = 216;
+
+export const PANEL_WIDTH = 390;

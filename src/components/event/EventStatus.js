@@ -1,0 +1,3 @@
+import { ApprovalsBadge } from '../live/ApprovalsBadge';
+
+export const EventStatus = ({ eventId }) => <ApprovalsBadge eventId={eventId} />;

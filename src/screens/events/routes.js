@@ -1,0 +1,14 @@
+import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
+import { EventsScreen } from './EventsScreen';
+import { OverviewScreen } from './OverviewScreen';
+
+export const eventsRoutes = [
+  {
+    name: 'Events',
+    path: '',
+    title: 'Events',
+    component: EventsScreen,
+    tab: { icon: Calendar03Icon, color: 'indigo' },
+  },
+  { name: 'Overview', path: 'events/:eventId', title: 'Overview', component: OverviewScreen },
+];
