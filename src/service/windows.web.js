@@ -21,10 +21,17 @@ export async function joinWindows({ onLead, onFollow, onSaved, onRefused, readyT
   let waiting = null;
   let stealTimer = null;
 
-  async function lead() {
+  function stopAsking() {
     clearTimeout(stealTimer);
+    stealTimer = null;
+  }
+
+  async function lead() {
+    stopAsking();
     const released = new Promise((resolve) => (release = resolve));
     await onLead();
+    // The lock can be taken away again while the records are still being read.
+    if (!release) onFollow();
     return { released };
   }
 
@@ -53,8 +60,7 @@ export async function joinWindows({ onLead, onFollow, onSaved, onRefused, readyT
   }
 
   function steal() {
-    clearTimeout(stealTimer);
-    stealTimer = null;
+    stopAsking();
     waiting?.abort();
     if (!release) request({ steal: true });
   }
@@ -65,8 +71,7 @@ export async function joinWindows({ onLead, onFollow, onSaved, onRefused, readyT
     yours: () => stealTimer && steal(),
     kept() {
       if (stealTimer) onRefused();
-      clearTimeout(stealTimer);
-      stealTimer = null;
+      stopAsking();
     },
   };
   channel.onmessage = ({ data }) => replies[data]?.();
@@ -79,6 +84,7 @@ export async function joinWindows({ onLead, onFollow, onSaved, onRefused, readyT
   return {
     announceSave: () => channel.postMessage('saved'),
     takeOver() {
+      stopAsking();
       channel.postMessage('wanted');
       // A tab that the browser has frozen never answers.
       stealTimer = setTimeout(steal, PATIENCE_MS);

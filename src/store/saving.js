@@ -1,15 +1,24 @@
 // Carries changes from memory to the device. Changes made in the same turn are saved as one.
 import { create } from 'zustand';
+import { FORMAT_VERSION } from '../domain/files/migrations.js';
 import { Refusal } from '../domain/refusal.js';
 import { keyValue } from '../service/storage/keyValue';
-import { createVault } from '../service/storage/vault';
+import { createVault, Overtaken } from '../service/storage/vault';
 
 const RETRY_MS = 5000;
 
 export const vault = createVault(keyValue);
 
-/** `status` is 'saved', 'saving' or 'failed'. `leading` is false in a window that only follows. */
-export const useSaving = create(() => ({ status: 'saved', leading: false, commits: 0 }));
+/**
+ * `status` is 'saved', 'saving' or 'failed'. `leading` is false in a window that only follows.
+ * An `overtaken` window holds changes that it can't save without undoing another window's.
+ */
+export const useSaving = create(() => ({
+  status: 'saved',
+  leading: false,
+  overtaken: false,
+  commits: 0,
+}));
 
 const unsaved = new Map();
 let queue = Promise.resolve();
@@ -24,13 +33,23 @@ export function inTurn(task) {
 
 export const isUnsaved = (record) => unsaved.has(record);
 
+export const hasUnsaved = () => unsaved.size > 0;
+
+/** A record as `vault.read` gives it, with any changes that haven't reached the device yet. */
+export const readLatest = (record) =>
+  inTurn(() =>
+    unsaved.has(record)
+      ? { version: FORMAT_VERSION, parts: unsaved.get(record) }
+      : vault.read(record),
+  );
+
 async function commitUnsaved() {
   if (unsaved.size === 0) return true;
   const batch = new Map(unsaved);
   try {
     await vault.commit(Object.fromEntries(batch));
-  } catch {
-    useSaving.setState({ status: 'failed' });
+  } catch (error) {
+    useSaving.setState({ status: 'failed', overtaken: error instanceof Overtaken });
     saveAfter(RETRY_MS);
     return false;
   }

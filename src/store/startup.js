@@ -4,7 +4,7 @@ import { joinWindows } from '../service/windows';
 import { rereadOpenEvents } from './events';
 import { notify } from './notices';
 import { loadSavedStores } from './savedStore';
-import { inTurn, saveNow, useSaving, vault } from './saving';
+import { hasUnsaved, inTurn, saveNow, useSaving, vault } from './saving';
 
 const READ_ATTEMPTS = 3;
 
@@ -25,12 +25,25 @@ async function readAll(attemptsLeft = READ_ATTEMPTS) {
   }
 }
 
+// Changes made to older records must never be saved over newer ones. So a window that holds any
+// doesn't catch up, and the vault goes on refusing them.
+const catchUp = () =>
+  inTurn(async () => {
+    if (hasUnsaved()) return;
+    try {
+      await readAll();
+      if (hasUnsaved()) vault.close();
+    } catch (error) {
+      vault.close();
+      throw error;
+    }
+  });
+
 async function readOrReport() {
   try {
-    await inTurn(readAll);
+    await catchUp();
     useStartup.setState({ error: null });
   } catch (error) {
-    vault.close();
     useStartup.setState({ error });
   }
 }
@@ -38,7 +51,11 @@ async function readOrReport() {
 async function becomeLeader() {
   await readOrReport();
   useSaving.setState({ leading: true });
-  inTurn(vault.sweep).catch(() => {});
+  // What can't be swept costs only space.
+  inTurn(vault.sweep).then(
+    (swept) => swept && windows?.announceSave(),
+    () => {},
+  );
 }
 
 /** Runs once. The `backgroundJobs` start when the device's records have been read. */
@@ -49,7 +66,7 @@ export async function start(services, backgroundJobs) {
     onLead: becomeLeader,
     onFollow: () => useSaving.setState({ leading: false }),
     // If this read loses a race, the save that beat it is about to be announced.
-    onSaved: () => inTurn(readAll).catch(() => {}),
+    onSaved: () => catchUp().catch(() => {}),
     onRefused: () =>
       notify('The other tab has changes that aren’t saved. Go on there.', { tone: 'error' }),
     readyToYield: saveNow,

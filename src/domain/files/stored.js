@@ -1,4 +1,6 @@
-import { migrate } from './migrations.js';
+import { checkedContents } from './contents.js';
+import { FORMAT_VERSION, migrate } from './migrations.js';
 
-/** Brings the app's own stored `{ events, seasons, clubPlayers }` up to the current version. */
-export const upgradeStored = (contents, version) => migrate(contents, version);
+/** The app's own records are trusted as they are, unless an older version wrote them. */
+export const upgradeStored = (contents, version) =>
+  version === FORMAT_VERSION ? contents : checkedContents(migrate(contents, version));

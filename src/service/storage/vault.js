@@ -20,9 +20,15 @@ const keysOf = (name, [stamp, chunkCount]) =>
 const keysOfRecord = (record, entry) =>
   Object.entries(entry?.parts ?? {}).flatMap(([part, ref]) => keysOf(`${record}/${part}`, ref));
 
+/** Another window has saved since this one last read. */
+export class Overtaken extends Error {}
+
 export function createVault(store) {
   let rootText = null;
   let index = null;
+  let writable = false;
+  // Roots whose write reported failure when the store couldn't say whether it had landed.
+  const rootsInDoubt = new Set();
   // The value last read or written for each part, to tell which ones a commit can skip.
   const known = new Map();
 
@@ -46,6 +52,7 @@ export function createVault(store) {
     }
     index = root ? await readJson('index', root.index) : {};
     rootText = text;
+    writable = true;
   }
 
   /** `{ version, parts }`, or null for a record never written. Unchanged parts keep their identity. */
@@ -63,9 +70,27 @@ export function createVault(store) {
     return { version: entry.version, parts: Object.fromEntries(parts) };
   }
 
+  async function write(rows, nextRoot) {
+    try {
+      await store.setMany(rows);
+      const found = await readRoot();
+      if (found !== rootText && !rootsInDoubt.has(found)) throw new Overtaken();
+      rootsInDoubt.add(nextRoot);
+      await store.set(ROOT, nextRoot, found);
+    } catch (error) {
+      // A write can land and still report failure; only the root says which happened.
+      if ((await readRoot()) !== nextRoot) {
+        rootsInDoubt.delete(nextRoot);
+        await discard(rows.map(([key]) => key));
+        throw error;
+      }
+    }
+    rootsInDoubt.clear();
+  }
+
   /** Saves `{ [record]: parts }` as one change. Null removes a record. */
   async function commit(records) {
-    if (!index) throw new Error('Storage was never read, so it must not be written');
+    if (!writable) throw new Error('Storage wasn’t read whole, so it must not be written');
     const stamp = newId().slice(0, 8);
     const rows = [];
     const written = new Map();
@@ -96,18 +121,7 @@ export function createVault(store) {
       nextIndex[record] = { version: FORMAT_VERSION, parts: Object.fromEntries(refs) };
     }
     const nextRoot = JSON.stringify({ version: FORMAT_VERSION, index: stage('index', nextIndex) });
-
-    try {
-      await store.setMany(rows);
-      if ((await readRoot()) !== rootText) throw new Error('Another window has saved since');
-      await store.set(ROOT, nextRoot);
-    } catch (error) {
-      // A write can land and still report failure; only the root says which happened.
-      if ((await readRoot()) !== nextRoot) {
-        await discard(rows.map(([key]) => key));
-        throw error;
-      }
-    }
+    await write(rows, nextRoot);
 
     const keysIn = (entries) => Object.keys(records).flatMap((r) => keysOfRecord(r, entries[r]));
     const kept = new Set(keysIn(nextIndex));
@@ -121,14 +135,18 @@ export function createVault(store) {
   // A key that can't be removed costs only space, and the next sweep tries again.
   const discard = (keys) => store.removeMany(keys).catch(() => {});
 
-  /** Removes what interrupted commits left behind. Without a root, nothing is known to be spare. */
+  /** Removes what interrupted commits left behind, and resolves to whether there was any. */
   async function sweep() {
-    if (!rootText) return;
+    // Without a root, nothing is known to be spare.
+    if (!writable || !rootText) return false;
     const inRecords = Object.entries(index).flatMap(([name, entry]) => keysOfRecord(name, entry));
     const named = new Set([ROOT, ...indexKeys(), ...inRecords]);
-    const keys = await store.keys();
-    if ((await readRoot()) !== rootText) return;
-    await discard(keys.filter((key) => key.startsWith(PREFIX) && !named.has(key)));
+    const spare = (await store.keys()).filter((key) => key.startsWith(PREFIX) && !named.has(key));
+    if (spare.length === 0) return false;
+    // They may belong to a commit that a frozen window has yet to finish. A new root calls it off.
+    await commit({});
+    await discard(spare);
+    return true;
   }
 
   const size = () =>
@@ -138,8 +156,7 @@ export function createVault(store) {
 
   /** Refuses commits until the next `open`. */
   function close() {
-    index = null;
-    rootText = null;
+    writable = false;
   }
 
   return { open, close, read, commit, sweep, size };
