@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { FUNCTIONS_URL } from '../../../dev/emulators.js';
 
 export const DEV_BUILD_URL = 'http://127.0.0.1:4180';
 
@@ -19,4 +20,8 @@ const built = (build, folder, url) =>
 export const SERVERS = [
   built('node dev/expo.js export --platform web --output-dir build', 'dev/build', DEV_BUILD_URL),
   built('npm run build', 'dist', PRODUCTION_URL),
+  {
+    ...server('node dev/with-emulators.js', `${FUNCTIONS_URL}/readEntitlement`),
+    reuseExistingServer: true,
+  },
 ];

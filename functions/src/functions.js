@@ -1,0 +1,2 @@
+// The functions that need nothing handed in by an entry point.
+export { readEntitlement } from './entitlements.js';

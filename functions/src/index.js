@@ -1,0 +1,6 @@
+// The production entry point. A store's receipt verifier plugs in here: see docs/deploying.md.
+import { receiptRedeemer } from './entitlements.js';
+
+export * from './functions.js';
+
+export const redeemReceipt = receiptRedeemer(null);

@@ -1,0 +1,4 @@
+// Everything that needs Firebase, as one lazy chunk. Reach it through `plusApi()`: a second
+// import() that shared Firebase with this one would move it into the first load.
+export * from './account';
+export { call, connect } from './firebase';
