@@ -1,18 +1,13 @@
 // Whose turn it is to sit out.
-import { playerOf, byName } from '../event/players.js';
+import { byName } from '../event/players.js';
 import { sitOutsOf } from '../event/tables.js';
-import { playedRounds } from './history.js';
+import { membersWhoSatOut } from './history.js';
 
 function tally(keys) {
   const counts = new Map();
-  for (const key of keys) if (key) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return (key) => counts.get(key) ?? 0;
+  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return counts;
 }
-
-const membersWhoSatOut = (session) =>
-  playedRounds(session)
-    .flatMap(sitOutsOf)
-    .map((playerId) => playerOf(session, playerId)?.clubPlayerId);
 
 /**
  * `players` in the order in which they should sit out round `roundNumber`: fewest sit-outs in the
@@ -20,11 +15,18 @@ const membersWhoSatOut = (session) =>
  */
 export function sitOutOrder(event, roundNumber, players, history = []) {
   const today = tally(event.rounds.slice(0, roundNumber - 1).flatMap(sitOutsOf));
-  const thisSeason = tally(history.flatMap(membersWhoSatOut));
-  return [...players].sort(
-    (first, second) =>
-      today(first.id) - today(second.id) ||
-      thisSeason(first.clubPlayerId) - thisSeason(second.clubPlayerId) ||
-      byName(first, second),
-  );
+  const earlier = tally(history.flatMap(membersWhoSatOut));
+  return players
+    .map((player) => ({
+      player,
+      today: today.get(player.id) ?? 0,
+      earlier: earlier.get(player.clubPlayerId) ?? 0,
+    }))
+    .sort(
+      (first, second) =>
+        first.today - second.today ||
+        first.earlier - second.earlier ||
+        byName(first.player, second.player),
+    )
+    .map(({ player }) => player);
 }
