@@ -32,6 +32,8 @@ export const createRound = (number) => ({
   seats: [],
   cards: [],
   adjustments: [],
+  repairs: [],
+  substitutes: [],
 });
 
 export const createPlayer = (fields) => ({
@@ -61,6 +63,7 @@ export function createEvent(fields, { now, seed }) {
     ...settings,
     seed,
     keepApart: [],
+    lastPlayerNumber: 0,
     printedSlips: null,
     message: null,
     recentMessages: [],
