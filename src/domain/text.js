@@ -37,4 +37,6 @@ export function listOf(items, most = Infinity) {
 export const formatPoints = (points) =>
   points === null || points === undefined ? BLANK : String(points).replace('-', '−');
 
+export const signed = (points) => (points > 0 ? `+${points}` : formatPoints(points));
+
 export const formatRank = ({ rank, tied }) => (rank === null ? BLANK : `${tied ? 'T' : ''}${rank}`);

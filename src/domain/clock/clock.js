@@ -1,11 +1,27 @@
 // The round clock is worked out from stored times, so sleep, restarts and hidden tabs can't drift it.
 import { isoInstant } from '../dates.js';
-import { beginPlay, seatedRound, withRound } from '../event/rounds.js';
+import {
+  beginPlay,
+  currentRound,
+  isOpen,
+  roundOf,
+  seatedRound,
+  withRound,
+} from '../event/rounds.js';
 
 /** 'ready', 'running' or 'paused'. A clock that has run out is still 'running', at zero. */
 export function clockState({ clockStartedAt, clockPausedRemainingSec }) {
   if (typeof clockPausedRemainingSec === 'number') return 'paused';
   return clockStartedAt ? 'running' : 'ready';
+}
+
+/** The round whose clock the room follows, if any. Seating the next doesn't cut this one short. */
+export function clockRound(event) {
+  const latest = currentRound(event);
+  if (event.state === 'finished' || !latest || !isOpen(latest)) return undefined;
+  const earlier = latest.state === 'seated' && roundOf(event, latest.number - 1);
+  const stillTimed = earlier && isOpen(earlier) && clockState(earlier) === 'running';
+  return stillTimed && earlier.clockWarning?.mark !== 0 ? earlier : latest;
 }
 
 /** Seconds left at `now` (in ms), with their fraction, never below zero. */
@@ -42,11 +58,19 @@ export const pauseClock = (event, number, now) =>
   withRound(event, number, pausedWith(secondsLeft(event, seatedRound(event, number), now)));
 
 export const resetClock = (event, number) =>
-  withRound(event, number, { clockStartedAt: null, clockPausedRemainingSec: null });
+  withRound(event, number, {
+    clockStartedAt: null,
+    clockPausedRemainingSec: null,
+    clockWarning: null,
+  });
 
 export function addClockMinutes(event, number, minutes, now) {
   const round = seatedRound(event, number);
   const seconds = Math.max(0, secondsLeft(event, round, now) + minutes * 60);
   const running = clockState(round) === 'running';
-  return withRound(event, number, running ? runningWith(event, seconds, now) : pausedWith(seconds));
+  const clock = running ? runningWith(event, seconds, now) : pausedWith(seconds);
+  // Extra time after time was called must end with a call of its own.
+  const extraTime = round.clockWarning?.mark === 0 && seconds > 0;
+  const clockWarning = extraTime ? { mark: 60, at: isoInstant(0) } : round.clockWarning;
+  return withRound(event, number, { ...clock, clockWarning });
 }

@@ -29,6 +29,7 @@ export const createRound = (number) => ({
   state: 'pending',
   clockStartedAt: null,
   clockPausedRemainingSec: null,
+  clockWarning: null,
   seats: [],
   cards: [],
   adjustments: [],

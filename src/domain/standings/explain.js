@@ -1,9 +1,7 @@
 // Why a player stands where they do.
 import { displayName, playerOf } from '../event/players.js';
-import { countOf, formatPoints, listOf } from '../text.js';
+import { countOf, listOf, signed } from '../text.js';
 import { eventStandings, roundsShown } from './event.js';
-
-export const signed = (points) => (points > 0 ? `+${points}` : formatPoints(points));
 
 /** "Withdrawn", "Not arrived", "Fill-in" or null: what a standings row says beside the name. */
 export function standingNote(player) {
