@@ -12,6 +12,8 @@ import { QuestionHost } from './src/components/common/Sheet';
 import { Refusal } from './src/domain/refusal.js';
 import { LayoutProvider } from './src/hooks/useLayout';
 import { Navigation } from './src/navigation/Navigation';
+import { startClockWatch } from './src/store/clockWatch';
+import { startLive } from './src/store/live/start';
 import { startPlus } from './src/store/plus/start';
 import { carryOnUnsaved, retryStart, start, useStartup } from './src/store/startup';
 import { startUpkeep } from './src/store/upkeep';
@@ -50,7 +52,7 @@ export default function App({ services }) {
   const shown = ready && Boolean(fontsLoaded || fontError);
 
   useEffect(() => {
-    start(services, [startUpkeep, startPlus]);
+    start(services, [startClockWatch, startUpkeep, startPlus, startLive]);
   }, [services]);
 
   useEffect(() => {

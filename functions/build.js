@@ -1,5 +1,6 @@
 // `node build.js <entry> <folder>` bundles the functions with the rules that they share with the app.
 import { build } from 'esbuild';
+import { buildPlayerPage } from '../player/build.js';
 
 const [entry, outdir] = process.argv.slice(2);
 
@@ -12,3 +13,5 @@ await build({
   target: 'node20',
   external: ['firebase-admin', 'firebase-functions'],
 });
+
+await buildPlayerPage(`${outdir}/player`);

@@ -1,15 +1,25 @@
-import { button, heading, seedDevice, visit } from '../../test/e2e/support/app.js';
-import { playedEvent } from '../samples/playedEvent.js';
+import { madeUpNames } from '../../src/domain/event/madeUpNames.js';
+import { button, expect, field, visit } from '../../test/e2e/support/app.js';
+import { clickButton, selectOption } from '../../test/e2e/support/steps.js';
 
 export async function tour(page, stop) {
-  await seedDevice(page, {
-    events: [await playedEvent({ players: 42, closed: 1, owed: [3, 7, 10] })],
-  });
   await visit(page);
-  await stop('home');
-  await button(page, /Spring Charity Classic/).click();
-  await heading(page, 'Spring Charity Classic').waitFor();
-  await page.reload();
-  await heading(page, 'Spring Charity Classic').waitFor();
-  await stop('overview');
+  await stop('first-run');
+  await clickButton(page, 'Create your first event');
+  await clickButton(page, 'Create event');
+  await stop('setup-error');
+  await field(page, 'Event name').fill('Winter Open');
+  await selectOption(page, 'Fixed');
+  await clickButton(page, /Edit the rules/);
+  await page.getByLabel('Jokerless, × card value', { exact: true }).scrollIntoViewIfNeeded();
+  await stop('setup-rules');
+  await clickButton(page, 'Create event');
+  await clickButton(page, 'Add players');
+  await field(page, 'Names, one on each line').fill(
+    ['Players:', ...madeUpNames(15), 'Adler, Ruth'].join('\n'),
+  );
+  await stop('import');
+  await clickButton(page, 'Add 16 players');
+  await expect(button(page, 'Switch to variety')).toBeEnabled();
+  await stop('draft');
 }

@@ -4,22 +4,24 @@ import { entitlementAt, NO_ENTITLEMENT } from '../../src/domain/plus/entitlement
 import { Refusal } from '../../src/domain/refusal.js';
 import { db } from './firebase.js';
 import { accountCall, entitlementRef } from './guards.js';
+import { setLinksPaidUntil } from './live/links.js';
 
 const RECEIPT_LENGTH = 100_000;
 
-async function entitlementOf(uid) {
-  const held = (await entitlementRef(uid).get()).data();
-  if (!held) return NO_ENTITLEMENT;
-  return entitlementAt({ plan: held.plan, expiresAt: held.expiresAt.toMillis() }, Date.now());
+export async function getEntitlement(uid) {
+  const stored = (await entitlementRef(uid).get()).data();
+  if (!stored) return NO_ENTITLEMENT;
+  return entitlementAt({ plan: stored.plan, expiresAt: stored.expiresAt.toMillis() }, Date.now());
 }
 
 /** The one way in which Plus is granted, renewed or cut short. `expiresAt` is in milliseconds. */
 export async function setEntitlement(uid, { plan, expiresAt }) {
   const paidUntil = Timestamp.fromMillis(expiresAt);
   await entitlementRef(uid).set({ plan, expiresAt: paidUntil });
+  await setLinksPaidUntil(uid, expiresAt);
 }
 
-export const readEntitlement = accountCall({}, ({ uid }) => entitlementOf(uid));
+export const readEntitlement = accountCall({}, ({ uid }) => getEntitlement(uid));
 
 const claimPurchase = (purchaseId, uid) =>
   db.runTransaction(async (transaction) => {
@@ -39,9 +41,9 @@ export const receiptRedeemer = (verifyReceipt) =>
     const purchase = await verifyReceipt?.(input.receipt);
     if (!purchase) throw new Refusal('This purchase couldn’t be confirmed with the store.');
     await claimPurchase(purchase.purchaseId, uid);
-    const { expiresAt } = await entitlementOf(uid);
+    const { expiresAt } = await getEntitlement(uid);
     // An old receipt never shortens what the account already has.
     if (!expiresAt || purchase.expiresAt > Date.parse(expiresAt))
       await setEntitlement(uid, purchase);
-    return entitlementOf(uid);
+    return getEntitlement(uid);
   });

@@ -7,3 +7,6 @@ const app = initializeApp();
 export const auth = getAuth(app);
 
 export const db = getFirestore(app);
+
+export const queryByOwner = (uid, collection) =>
+  db.collection(collection).where('owner', '==', uid);

@@ -1,5 +1,7 @@
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
 import { clockState, formatClock } from '../../src/domain/clock/clock.js';
+import { getWarningBanner } from '../../src/domain/clock/warnings.js';
+import { serverNow } from '../following.js';
 import { useSecondsLeft } from '../hooks.js';
 import { Icon } from './marks.js';
 
@@ -8,7 +10,8 @@ const RESTING = { ready: 'Not started', paused: 'Paused' };
 export const Clock = ({ live }) => {
   const seconds = useSecondsLeft(live);
   const resting = RESTING[clockState(live.clock)];
-  const warning = !resting && seconds === 0 && 'Time';
+  const warning =
+    !resting && getWarningBanner(live, live.clock, serverNow() - live.clock.serverAheadMs);
   return (
     <>
       <p className="clock">

@@ -1,9 +1,6 @@
+import { applyKey, isNegativeInput } from '../../src/domain/scoring/draft.js';
 import { BLANK } from '../../src/domain/text.js';
 import { SeatTile } from './marks.js';
-
-const MINUS = /^\s*[-−–]/;
-
-const otherSign = (text) => (MINUS.test(text) ? text.replace(MINUS, '') : `−${text.trim()}`);
 
 // Enter would otherwise send a half-typed card.
 function nextOnEnter(press) {
@@ -27,7 +24,7 @@ const Figure = ({ onType, ...props }) => (
 /** One seat of the card. The sign has a key of its own, since an iPhone's number pad has no minus. */
 export const ScoreRow = ({ live, seat, player, typed, problem, onChange }) => {
   function changeSign({ currentTarget }) {
-    onChange({ ...typed, points: otherSign(typed.points) });
+    onChange({ ...typed, points: applyKey(typed.points.trim(), 'sign', { field: 'points' }) });
     currentTarget.nextElementSibling.focus();
   }
   return (
@@ -42,7 +39,7 @@ export const ScoreRow = ({ live, seat, player, typed, problem, onChange }) => {
       <Figure
         aria-label={`Points for ${player.name}`}
         aria-invalid={Boolean(problem)}
-        className={MINUS.test(typed.points) ? 'points negative' : 'points'}
+        className={isNegativeInput(typed.points) ? 'points negative' : 'points'}
         placeholder={BLANK}
         maxLength={7}
         value={typed.points}

@@ -2,12 +2,12 @@ import Megaphone01Icon from '@hugeicons/core-free-icons/Megaphone01Icon';
 import PauseIcon from '@hugeicons/core-free-icons/PauseIcon';
 import PlayIcon from '@hugeicons/core-free-icons/PlayIcon';
 import { useEffect, useState } from 'preact/hooks';
+import { clockState } from '../../src/domain/clock/clock.js';
 import { compareNames, formatPoints, formatRank } from '../../src/domain/text.js';
 import { Headline, stageOf } from '../components/Headline.js';
 import { Icon, Logo, SeatTile } from '../components/marks.js';
 import { ConnectionNotice } from '../components/Notice.js';
 import { hasScores } from '../components/Standings.js';
-import { clockState } from '../../src/domain/clock/clock.js';
 
 const ROWS_A_PAGE = 8;
 const PAGE_MS = 8000;

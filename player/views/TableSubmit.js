@@ -1,6 +1,5 @@
 import { useState } from 'preact/hooks';
 import { v4 as newId } from 'uuid';
-import { seatName } from '../../src/domain/event/tables.js';
 import { cardProblem } from '../../src/domain/live/requests.js';
 import {
   readCount,
@@ -8,7 +7,8 @@ import {
   scoreProblem,
   scoreWarnings,
 } from '../../src/domain/scoring/checks.js';
-import { formatPoints, listOf } from '../../src/domain/text.js';
+import { describeBlankSeats, EMPTY_INPUT } from '../../src/domain/scoring/draft.js';
+import { formatPoints } from '../../src/domain/text.js';
 import { CodeForm } from '../components/CodeForm.js';
 import { Notice } from '../components/Notice.js';
 import { ScoreRow } from '../components/ScoreRow.js';
@@ -16,19 +16,14 @@ import { SubPage } from '../components/SubPage.js';
 import { useStore } from '../hooks.js';
 import { cardKey, memory, rememberCard } from '../memory.js';
 
-const UNTYPED = { points: '', mahjonggs: '' };
-
 const Sum = ({ live, payload }) => {
   const blank = payload.filter(({ points }) => points === null);
-  const seats = listOf(blank.map(({ seat }) => seatName(live, seat)));
+  const blankSeats = blank.map(({ seat }) => seat);
   const total = payload.reduce((sum, { points }) => sum + (points || 0), 0);
   if (blank.length === payload.length) return <p className="sum">An empty field stays blank.</p>;
   return (
     <p className="sum">
-      <span>
-        {blank.length === 1 && `Seat ${seats} stays blank`}
-        {blank.length > 1 && `Seats ${seats} stay blank`}
-      </span>
+      <span>{describeBlankSeats(live, blankSeats)}</span>
       <b>Total {formatPoints(total)}</b>
     </p>
   );
@@ -40,7 +35,7 @@ const CardForm = ({ live, card }) => {
   const { id, typed = {} } = drafts[cardKey(card)] ?? {};
   const { round, table, seats } = card;
 
-  const typedFor = (player) => typed[player.key] ?? UNTYPED;
+  const typedFor = (player) => typed[player.key] ?? EMPTY_INPUT;
   const payload = seats.map(({ seat, player }) => ({
     seat,
     player: player.key,

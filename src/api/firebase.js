@@ -6,7 +6,7 @@ import { Unreachable } from '../domain/plus/unreachable.js';
 import { failureOf } from './failures';
 import { persistence } from './persistence';
 
-const PATIENCE_MS = 70_000;
+const TIMEOUT_MS = 70_000;
 
 /** `{ auth, db, functions }`, once `connect` has run. */
 export const cloud = {};
@@ -26,7 +26,7 @@ export function connect({ options, functionsUrl, firestoreSettings = {}, authUrl
 /** Awaits Firebase, whose writes would otherwise wait for ever when there is no connection. */
 export function reach(request) {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Unreachable()), PATIENCE_MS);
+    const timer = setTimeout(() => reject(new Unreachable()), TIMEOUT_MS);
     request.then(resolve, (error) => reject(failureOf(error))).finally(() => clearTimeout(timer));
   });
 }
@@ -36,3 +36,5 @@ export async function call(name, input, account) {
   const { data } = await reach(httpsCallable(cloud.functions, name)({ ...input, account }));
   return data;
 }
+
+export const toRecords = ({ docs }) => docs.map((each) => ({ id: each.id, ...each.data() }));

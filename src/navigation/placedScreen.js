@@ -1,13 +1,15 @@
 // Wraps each screen with what its place in the app gives it: banners, and its event if it has one.
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { memo, useMemo, useState } from 'react';
+import { ClockBanner, HeaderClock } from '../components/clock/HeaderClock';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen, ScreenPlace } from '../components/common/Screen';
 import { Skeleton } from '../components/common/Skeleton';
-import { EventStatus } from '../components/event/EventStatus';
 import { SECTIONS } from '../components/event/sections';
 import { DeviceBanners } from '../components/files/DeviceBanners';
+import { ApprovalsBadge } from '../components/live/ApprovalsBadge';
+import { clockRound } from '../domain/clock/clock.js';
 import { useEventNavigation } from '../hooks/useEventNavigation';
 import { useEvents } from '../hooks/useEvents';
 
@@ -40,6 +42,25 @@ function useEventWhileFocused(eventId) {
   return { event: focused ? latest : seen, error };
 }
 
+function placeInEvent(name, event) {
+  const onRail = name in SECTIONS;
+  if (!event) return { onRail, banners };
+  // The overview has the event's name as its title, and a clock of its own.
+  const round = name !== 'Overview' && clockRound(event);
+  return {
+    onRail,
+    caption: name === 'Overview' ? null : event.name,
+    clock: round ? <HeaderClock event={event} round={round} /> : null,
+    status: name === 'Approvals' ? null : <ApprovalsBadge />,
+    banners: (
+      <>
+        {banners}
+        <ClockBanner event={event} />
+      </>
+    ),
+  };
+}
+
 function eventScreen({ name, title, component }) {
   const Content = memo(component);
   return function EventScreen({ route, navigation }) {
@@ -48,11 +69,7 @@ function eventScreen({ name, title, component }) {
     const buried = useNavigationState(
       ({ index, routes }) => index - routes.findIndex(({ key }) => key === route.key) > KEPT_DEPTH,
     );
-    const caption = name === 'Overview' ? null : event?.name;
-    const place = useMemo(() => {
-      const status = <EventStatus eventId={eventId} screen={name} />;
-      return { onRail: name in SECTIONS, caption, status, banners };
-    }, [eventId, caption]);
+    const place = useMemo(() => placeInEvent(name, event), [event]);
 
     if (buried) return null;
     return (
@@ -69,7 +86,12 @@ function eventScreen({ name, title, component }) {
 
 export function placedScreen(entry) {
   if (entry.path.includes(':eventId')) return eventScreen(entry);
-  const place = { isTab: Boolean(entry.tab), onRail: Boolean(entry.tab), banners };
+  const place = {
+    isTab: Boolean(entry.tab),
+    onRail: Boolean(entry.tab),
+    banners,
+    status: <ApprovalsBadge />,
+  };
   return function PlacedScreen(props) {
     return (
       <ScreenPlace value={place}>

@@ -1,3 +1,4 @@
+import { boardRoutes } from '../screens/board/routes';
 import { eventsRoutes } from '../screens/events/routes';
 import { filesRoutes } from '../screens/files/routes';
 import { liveRoutes } from '../screens/live/routes';
@@ -5,6 +6,10 @@ import { plusRoutes } from '../screens/plus/routes';
 import { printRoutes } from '../screens/print/routes';
 import { rosterRoutes } from '../screens/roster/routes';
 import { roundsRoutes } from '../screens/rounds/routes';
+import { scoresRoutes } from '../screens/scores/routes';
+import { seasonsRoutes } from '../screens/seasons/routes';
+import { settingsRoutes } from '../screens/settings/routes';
+import { standingsRoutes } from '../screens/standings/routes';
 
 /**
  * Every screen: `{ name, path, title, component }`. A path with `:eventId` hands its component the
@@ -14,10 +19,15 @@ export const ROUTES = [
   ...eventsRoutes,
   ...rosterRoutes,
   ...roundsRoutes,
+  ...scoresRoutes,
+  ...standingsRoutes,
+  ...boardRoutes,
+  ...seasonsRoutes,
   ...printRoutes,
   ...filesRoutes,
   ...plusRoutes,
   ...liveRoutes,
+  ...settingsRoutes,
 ];
 
 export const TABS = ROUTES.filter(({ tab }) => tab);

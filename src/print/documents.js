@@ -2,12 +2,30 @@
 import { ladder } from './club/ladder.js';
 import { seasonCertificates, seasonTable } from './club/season.js';
 import { certificates } from './event/certificates.js';
+import { layOutCheckInSheet } from './event/checkInSheet.js';
+import { layOutEventKit } from './event/eventKit.js';
+import { layOutLivePoster } from './event/livePoster.js';
+import { layOutPenChanges } from './event/penChanges.js';
+import { layOutPlayerSlips } from './event/playerSlips.js';
+import { layOutRulesSheet } from './event/rulesSheet.js';
+import { layOutScoreCards } from './event/scoreCards.js';
+import { layOutSeatingChart } from './event/seatingChart.js';
 import { standings } from './event/standings.js';
+import { layOutTableTents } from './event/tableTents.js';
 import { html } from './layout/html.js';
 import { sharedStyles } from './layout/styles.js';
 
 // Each takes `(subject, options)` and gives `{ title, sheet, styles, pages }`.
 const DOCUMENTS = {
+  eventKit: layOutEventKit,
+  checkInSheet: layOutCheckInSheet,
+  playerSlips: layOutPlayerSlips,
+  seatingChart: layOutSeatingChart,
+  rulesSheet: layOutRulesSheet,
+  tableTents: layOutTableTents,
+  livePoster: layOutLivePoster,
+  scoreCards: layOutScoreCards,
+  penChanges: layOutPenChanges,
   standings,
   certificates,
   seasonStandings: seasonTable,

@@ -3,9 +3,10 @@ import { v4 as newId } from 'uuid';
 import { isoInstant } from '../domain/dates.js';
 import { changedCards, withEntry } from '../domain/event/history.js';
 import { Refusal } from '../domain/refusal.js';
+import { notifyOnceSaved } from './actions/reported';
 import { currentEvent, keepEvent, openedOf, openEvent } from './events';
-import { notify, notifyFailure } from './notices';
-import { requireLeading, saveNow } from './saving';
+import { notifyFailure } from './notices';
+import { requireLeading } from './saving';
 
 const UNDO_DEPTH = 30;
 
@@ -41,13 +42,6 @@ function commit(before, changed, { name, label, undoSteps }) {
   return after;
 }
 
-// The wait lets the other changes of this turn join the same save.
-function announceOnceSaved(text, action) {
-  setTimeout(async () => {
-    if (await saveNow()) notify(text, { action });
-  });
-}
-
 /**
  * Resolves to the changed event, or to null after telling the director why not.
  *
@@ -74,7 +68,7 @@ export async function changeEvent(eventId, { name, label, apply, undoable = true
     const undoSteps = undoable ? [...earlier, step].slice(-UNDO_DEPTH) : carryInto(earlier, apply);
     const after = commit(before, changed, { name, label, undoSteps });
     const undoThis = { label: 'Undo', run: () => undo(eventId, step.id) };
-    if (label && !quiet) announceOnceSaved(label, undoable ? undoThis : undefined);
+    if (label && !quiet) notifyOnceSaved(label, undoable ? undoThis : undefined);
     return after;
   } catch (error) {
     notifyFailure(error);
@@ -93,7 +87,7 @@ export function undo(eventId, stepId) {
     const label = `Undone: ${step.label}`;
     commit(event, step.before, { name: 'undo', label, undoSteps: undoSteps.slice(0, -1) });
     step.onUndo?.();
-    announceOnceSaved(label);
+    notifyOnceSaved(label);
   } catch (error) {
     notifyFailure(error);
   }

@@ -12,3 +12,16 @@ export const useClub = createSavedStore(
   { seasons: [], clubPlayers: [] },
   { essential: true, upgrade },
 );
+
+export const findSeason = (seasonId) =>
+  useClub.getState().seasons.find(({ id }) => id === seasonId);
+
+/** Inserts `season`, or replaces the stored season with the same id. */
+export function saveSeason(season) {
+  const { seasons } = useClub.getState();
+  useClub.change({
+    seasons: findSeason(season.id)
+      ? seasons.map((stored) => (stored.id === season.id ? season : stored))
+      : [...seasons, season],
+  });
+}

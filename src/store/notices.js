@@ -35,3 +35,12 @@ export const confirm = async ({ confirmLabel, danger, ...question }) =>
     ...question,
     choices: [{ label: confirmLabel, value: true, variant: danger ? 'danger' : 'solid' }],
   })) === true;
+
+export const confirmDiscard = () =>
+  confirm({
+    title: 'Leave without saving?',
+    text: 'What you typed here hasn’t been saved.',
+    confirmLabel: 'Leave without saving',
+    cancelLabel: 'Keep editing',
+    danger: true,
+  });

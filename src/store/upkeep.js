@@ -1,7 +1,9 @@
 // Background care of the device's records.
 import { create } from 'zustand';
 import { askToKeepStorage, warnBeforeClosing, watchForUpdate } from '../service/installation';
+import { syncClubPlayers } from './actions/clubPlayers';
 import { clearExpired } from './actions/library';
+import { onEventChanged } from './changeEvent';
 import { useLibrary } from './library';
 import { hasUnsaved, useSaving } from './saving';
 
@@ -27,6 +29,7 @@ const hasRealEvent = ({ summaries }) => Object.values(summaries).some(({ practic
 
 export function startUpkeep() {
   warnBeforeClosing(hasUnsaved);
+  onEventChanged(syncClubPlayers);
   watchForUpdate((install) => useUpdate.setState({ install }));
   onceItHolds(useLibrary, hasRealEvent, askToKeepStorage);
   onceItHolds(useSaving, ({ leading }) => leading, clearExpired);

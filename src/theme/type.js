@@ -26,7 +26,8 @@ const face = (fontFamily, size, leading) => ({
 });
 
 export const type = {
-  giant: face(fonts.heavy, 60, 66),
+  // Large enough for anyone, and any larger wouldn't fit a phone.
+  giant: { ...face(fonts.heavy, 60, 66), fontSize: 60, lineHeight: 66 },
   display: face(fonts.heavy, 28, 33),
   figure: face(fonts.heavy, 22, 28),
   heading: face(fonts.heavy, 19, 25),

@@ -1,3 +1,4 @@
+import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { IconDisc } from './Icon';
@@ -25,6 +26,15 @@ export const EmptyState = ({ icon, color, title, text, children }) => (
       {children}
     </Stack>
   </Stack>
+);
+
+export const NoMatches = ({ query }) => (
+  <EmptyState
+    icon={Search01Icon}
+    color="grey"
+    title="No match"
+    text={`Nothing here matches “${query}”.`}
+  />
 );
 
 const styles = StyleSheet.create({

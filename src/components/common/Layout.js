@@ -37,12 +37,14 @@ export function useColumns(minWidth, most = Infinity) {
 }
 
 export const Grid = ({ minWidth, most, gap = 'md', children }) => {
-  const cell = { width: `${100 / useColumns(minWidth, most) - 0.001}%`, padding: space[gap] / 2 };
+  const columnCount = useColumns(minWidth, most);
+  const cellWidth = (useContentWidth() + space[gap]) / columnCount - space[gap];
+  const cell = { width: `${100 / columnCount - 0.001}%`, padding: space[gap] / 2 };
   return (
     <View style={[styles.grid, { margin: -space[gap] / 2 }]}>
       {Children.toArray(children).map((child) => (
         <View key={child.key} style={cell}>
-          {child}
+          <ContentWidth value={cellWidth}>{child}</ContentWidth>
         </View>
       ))}
     </View>

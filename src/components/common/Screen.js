@@ -10,10 +10,11 @@ import { CentredHeader, LargeHeader } from './ScreenHeader';
 
 const WIDEST = { narrow: 680, full: 1400 };
 
-/** What navigation tells a screen about its place: `{ isTab, onRail, caption, status, banners }`. */
+/** What navigation tells a screen: `{ isTab, onRail, caption, clock, status, banners }`. */
 export const ScreenPlace = createContext({});
 
-const NoticeWhenFocused = ({ style }) => (useIsFocused() ? <LatestNotice style={style} /> : null);
+export const NoticeWhenFocused = ({ style }) =>
+  useIsFocused() ? <LatestNotice style={style} /> : null;
 
 /** Buttons side by side at the foot of a screen, the main one last. */
 export const ButtonBar = ({ children }) => {
@@ -37,6 +38,7 @@ export const ButtonBar = ({ children }) => {
  * - `actions` is `[{ icon, label, onPress }]`; false entries are skipped.
  * - `toolbar` stays put above the body. `scroll={false}` is for a body that scrolls by itself.
  * - `width="narrow"` keeps a form to a readable measure. `aside` is a side panel, on a laptop only.
+ * - `showsNotice={false}` is for a body that renders NoticeWhenFocused itself.
  */
 export const Screen = ({
   actions = [],
@@ -44,6 +46,7 @@ export const Screen = ({
   footer,
   aside,
   scroll = true,
+  showsNotice = true,
   width = 'full',
   children,
   ...titles
@@ -52,7 +55,7 @@ export const Screen = ({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const layout = useLayout();
-  const { isTab, onRail, caption, status, banners } = useContext(ScreenPlace);
+  const { isTab, onRail, caption, clock, status, banners } = useContext(ScreenPlace);
 
   const hasAside = Boolean(aside) && layout.panels;
   const gutter = layout.wide ? space.xl : space.lg;
@@ -69,7 +72,7 @@ export const Screen = ({
     paddingLeft: left,
     paddingRight: insets.right,
   };
-  const header = { ...titles, actions: actions.filter(Boolean), onBack: navigation.goBack };
+  const header = { ...titles, clock, actions: actions.filter(Boolean), onBack: navigation.goBack };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -104,7 +107,7 @@ export const Screen = ({
             <View style={[column, styles.fill]}>{children}</View>
           )}
           <View style={column}>
-            <NoticeWhenFocused style={styles.notice} />
+            {showsNotice && <NoticeWhenFocused style={styles.notice} />}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </ContentWidth>

@@ -8,8 +8,8 @@ import { Heading, Text } from './Text';
 const iconButtons = (actions) =>
   actions.map((action) => <IconButton key={action.label} {...action} />);
 
-/** A pushed screen on a phone: the title centred over a short rule. */
-export const CentredHeader = ({ title, actions, onBack }) => {
+/** A pushed screen on a phone: the title centred over a short rule, or over the round clock. */
+export const CentredHeader = ({ title, clock, actions, onBack }) => {
   const styles = useStyles();
   const side = { width: TOUCH_TARGET * Math.max(1, actions.length) };
   return (
@@ -21,7 +21,7 @@ export const CentredHeader = ({ title, actions, onBack }) => {
         <Heading level={1} variant="title" align="center" numberOfLines={2}>
           {title}
         </Heading>
-        <View style={styles.rule} />
+        {clock ?? <View style={styles.rule} />}
       </View>
       <Row gap="none" style={side}>
         {iconButtons(actions)}
@@ -31,7 +31,7 @@ export const CentredHeader = ({ title, actions, onBack }) => {
 };
 
 /** A tab on a phone, and every screen beside the rail. Actions get their words where there is room. */
-export const LargeHeader = ({ title, caption, subtitle, mark, actions, status, onBack }) => {
+export const LargeHeader = ({ title, caption, subtitle, mark, actions, status, clock, onBack }) => {
   const styles = useStyles();
   const worded = useContentWidth() >= 620 + actions.length * 110;
   return (
@@ -64,6 +64,7 @@ export const LargeHeader = ({ title, caption, subtitle, mark, actions, status, o
             ))
           : iconButtons(actions)}
         {status}
+        {clock}
       </Row>
     </Row>
   );

@@ -14,7 +14,7 @@ import { lookOf } from '../event/sections';
 
 export const STATE_NAMES = { draft: 'Draft', running: 'Running', finished: 'Finished' };
 
-const shortDay = (day) =>
+export const formatShortDay = (day) =>
   formatDay(day, day.slice(0, 4) === dayOf(new Date()).slice(0, 4) ? 'MMM d' : 'MMM d, yyyy');
 
 /** The card that events and seasons share. Its children are pills. */
@@ -47,7 +47,7 @@ export const EventCard = memo(function EventCard({ summary }) {
       progress={summary.progress}
       onPress={() => go.to('Overview')}
     >
-      <Pill icon={Calendar03Icon} color="indigo" label={shortDay(summary.date)} />
+      <Pill icon={Calendar03Icon} color="indigo" label={formatShortDay(summary.date)} />
       <Pill {...lookOf('Roster')} label={countOf(summary.playerCount, 'player')} />
     </SummaryCard>
   );

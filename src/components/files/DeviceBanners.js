@@ -1,25 +1,31 @@
 import { StyleSheet } from 'react-native';
+import { backUpEverything } from '../../store/actions/backups';
 import { useSaving } from '../../store/saving';
 import { takeOver } from '../../store/startup';
 import { space } from '../../theme';
 import { Stack } from '../common/Layout';
 import { Notice } from '../common/Notice';
 
-/** What the director must know about this device, at the top of every screen until it is mended. */
+/** Persistent warnings shown at the top of every screen. */
 export const DeviceBanners = () => {
-  const failed = useSaving(({ status }) => status === 'failed');
-  const leading = useSaving((saving) => saving.leading);
-  if (leading && !failed) return null;
+  const hasFailed = useSaving(({ status }) => status === 'failed');
+  const isOvertaken = useSaving(({ overtaken }) => overtaken);
+  const isLeader = useSaving(({ leading }) => leading);
+  if (isLeader && !hasFailed) return null;
+  const failureText = isOvertaken
+    ? 'Another tab has saved since. Make a backup file of this tab’s changes, then reload.'
+    : 'This device isn’t storing changes. You can carry on, but keep Windrose open.';
   return (
     <Stack gap="sm" style={styles.banners}>
-      {failed && (
+      {hasFailed && (
         <Notice
           tone="warning"
           title="Not saved"
-          text="This device isn’t taking changes. Keep Windrose open."
+          text={failureText}
+          action={{ label: 'Make a backup file', run: backUpEverything }}
         />
       )}
-      {!leading && (
+      {!isLeader && (
         <Notice
           tone="warning"
           text="Windrose is open in another tab. This one only shows it."

@@ -41,6 +41,7 @@ export function unseatRound(event, number) {
       state: 'pending',
       clockStartedAt: null,
       clockPausedRemainingSec: null,
+      clockWarning: null,
     },
   );
   const repaired = repairRounds(unseated, { from: number });

@@ -19,11 +19,10 @@ export const roundsToCover = (event, playerId) =>
 const isInvolved = (round, id) =>
   placeOf(round, id) || round.substitutes.some((each) => Object.values(each).includes(id));
 
-/** Those on the roster who have no seat of their own from round `number` on. */
+/** Those on the roster who have no part of their own in round `number` or any after it. */
 export const freeToSubstitute = (event, number) =>
   playersAToZ(event).filter(
-    ({ id, status }) =>
-      status !== 'active' && !roundsFrom(event, number).some((round) => isInvolved(round, id)),
+    ({ id }) => !roundsFrom(event, number).some((round) => isInvolved(round, id)),
   );
 
 // The substitute is out again afterwards, so no other round plans for them.
@@ -64,7 +63,7 @@ export function substitute(event, cover) {
     throw new Refusal(`${displayName(event, substituteId)} is playing already.`);
   }
   const arrived = withPlayer(event, substituteId, { checkedIn: true, joinedRound: number });
-  return (forTheRest ? coverRest : coverRound)(arrived, cover);
+  return repairRounds((forTheRest ? coverRest : coverRound)(arrived, cover));
 }
 
 /** `[{ number, substituteId }]` for the single rounds that this player can still take back. */

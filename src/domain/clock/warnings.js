@@ -6,6 +6,7 @@ import { clockState, secondsLeft } from './clock.js';
 export const WARNING_MARKS = [600, 300, 60, 0];
 
 const BANNER_SECONDS = 30;
+const TIME_IS_UP = 'Time is up';
 
 function marksToCome(event, round) {
   if (clockState(round) !== 'running') return [];
@@ -22,16 +23,24 @@ export function secondsToWarning(event, round, now) {
   return next === undefined ? Infinity : Math.max(0, secondsLeft(event, round, now) - next);
 }
 
-/** The words of the banner to show, or null. A window that only reads needn't wait for a save. */
-export function warningBanner(event, round, now) {
-  const left = secondsLeft(event, round, now);
-  if (left === 0) return 'Time is up';
-
+// A window that only reads shows a warning as it falls due, without waiting for it to be recorded.
+function getRecentMark(event, round, now) {
   const due = dueWarning(event, round, now);
-  const given = round.clockWarning;
-  const justGiven = given && now - Date.parse(given.at) < BANNER_SECONDS * 1000;
-  const mark = due - left < BANNER_SECONDS * 2 ? due : justGiven && given.mark;
-  if (!mark || left > mark) return null;
+  if (due - secondsLeft(event, round, now) < BANNER_SECONDS * 2) return due;
+  const recorded = round.clockWarning;
+  return recorded && now - Date.parse(recorded.at) < BANNER_SECONDS * 1000 ? recorded.mark : null;
+}
+
+/** The words of a warning given in the last half minute, or null. */
+export function getRecentWarning(event, round, now) {
+  const mark = getRecentMark(event, round, now);
+  const left = secondsLeft(event, round, now);
+  if (mark === null || left > mark) return null;
+  if (left === 0) return TIME_IS_UP;
   const minutes = `${countOf(mark / 60, 'minute')} left`;
   return mark - left > BANNER_SECONDS + 5 ? `Under ${minutes}` : minutes;
 }
+
+/** The banner for the room to see, on which "Time is up" stays. */
+export const getWarningBanner = (event, round, now) =>
+  secondsLeft(event, round, now) === 0 ? TIME_IS_UP : getRecentWarning(event, round, now);

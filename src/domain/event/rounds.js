@@ -7,6 +7,8 @@ export const isOpen = ({ state }) => state === 'seated' || state === 'inPlay';
 
 export const hasStarted = ({ state }) => state === 'inPlay' || state === 'closed';
 
+export const hasScores = (event) => event.rounds.some(({ cards }) => cards.length > 0);
+
 /** The latest round that has been seated, if any. */
 export const currentRound = (event) => event.rounds.findLast(({ state }) => state !== 'pending');
 
@@ -44,9 +46,7 @@ export const reopenRound = (event, number) =>
 
 /** Scored rounds close. An open round with no card was never played, so it counts for nobody. */
 export function finishEvent(event) {
-  if (!event.rounds.some(({ cards }) => cards.length > 0)) {
-    throw new Refusal('Enter at least one score before finishing.');
-  }
+  if (!hasScores(event)) throw new Refusal('Enter at least one score before finishing.');
   const settle = (round) => {
     const played = round.cards.length > 0 || round.adjustments.length > 0;
     return isOpen(round) ? { ...round, state: played ? 'closed' : 'seated' } : round;

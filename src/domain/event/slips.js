@@ -25,3 +25,11 @@ export function playersWithStaleSlips(event) {
     );
   return playersAToZ(event).filter(({ id, status }) => status === 'active' && isStale(id));
 }
+
+/** Whose slips to print, A to Z: 'all' who are playing, those 'changed', or a list of ids. */
+export function getSlipPlayers(event, selection = 'all') {
+  if (selection === 'changed') return playersWithStaleSlips(event);
+  return playersAToZ(event).filter(({ id, status }) =>
+    selection === 'all' ? status === 'active' : selection.includes(id),
+  );
+}

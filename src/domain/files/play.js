@@ -124,6 +124,12 @@ export function checkedPlay(round, roster, where) {
   if (![round.seats, round.cards, round.adjustments].every(isRecordList)) {
     throw damaged(`${where} can’t be read.`);
   }
+  const substituteIds = round.substitutes.flatMap(({ playerId, substituteId }) => [
+    playerId,
+    substituteId,
+  ]);
+  if (!substituteIds.every((id) => roster.has(id)))
+    throw damaged(`${where} has an unknown substitute.`);
   const seats = checkedSeats(round.seats, roster, where);
   return {
     seats,

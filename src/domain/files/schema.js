@@ -1,10 +1,12 @@
 // Every field that a backup may hold. Seats, cards and hands come in tens of thousands, too many
 // for yup, so play.js checks those lists.
 import { array, boolean, lazy, number, object, string } from 'yup';
+import { WARNING_MARKS } from '../clock/warnings.js';
 import { PLAYER_RULES, SETTING_RULES, shortText, wholeNumber } from '../event/settings.js';
 import { SEATS } from '../event/tables.js';
 import { LIMITS } from '../limits.js';
 import { DEFAULT_RULES, LARGEST_RULE_NUMBER } from '../scoring/rules.js';
+import { SEASON_RULES } from '../season/sessions.js';
 
 // Ids become keys of plain objects, where "constructor" and its kin are already taken.
 const isId = (text) => /^[^\p{Cc}\p{Cs}]{1,100}$/u.test(text) && !(text in Object.prototype);
@@ -23,6 +25,14 @@ const ids = array(id)
   .test('distinct', (all) => new Set(all).size === all.length);
 const eachOf = (keys, ruleFor) =>
   object(Object.fromEntries(keys.map((key) => [key, ruleFor(key)]))).required();
+
+const MAX_PLAYER_NUMBER = 999_999;
+
+const seatAssignment = object({
+  table: wholeNumber(1, LIMITS.players).nullable(),
+  seat: oneOf(...SEATS).nullable(),
+  sitOut: flag,
+});
 
 const ruleNumber = wholeNumber(0, LARGEST_RULE_NUMBER);
 const RULE_FIELDS = {
@@ -65,6 +75,7 @@ export const EVENT = object({
   ...SETTINGS.fields,
   seed: number().required().integer(),
   keepApart: array(ids.length(2)).required(),
+  lastPlayerNumber: wholeNumber(0, MAX_PLAYER_NUMBER),
   printedSlips: object()
     .nullable()
     .test('slips', (slips) => Object.values(slips ?? {}).every(isSlip)),
@@ -83,7 +94,7 @@ export const EVENT = object({
 export const PLAYER = object({
   id,
   ...PLAYER_RULES,
-  number: wholeNumber(1, 999_999),
+  number: wholeNumber(1, MAX_PLAYER_NUMBER),
   clubPlayerId: id.nullable(),
   status: oneOf('active', 'late', 'withdrawn'),
   joinedRound: roundNumber,
@@ -100,6 +111,11 @@ export const ROUND = object({
   state: oneOf('pending', 'seated', 'inPlay', 'closed'),
   clockStartedAt: instant.nullable(),
   clockPausedRemainingSec: number().nullable().min(0).max(1e6),
+  clockWarning: object({ mark: number().required().oneOf(WARNING_MARKS), at: instant }).nullable(),
+  repairs: array(
+    object({ playerId: id, from: seatAssignment.nullable().defined() }).required(),
+  ).required(),
+  substitutes: array(object({ playerId: id, substituteId: id }).required()).required(),
   seats: list,
   cards: list,
   adjustments: list,
@@ -108,9 +124,8 @@ export const ROUND = object({
 export const SEASON = object({
   id,
   name,
-  dropLowest: wholeNumber(0, LIMITS.sessions),
+  ...SEASON_RULES,
   rankBy: oneOf('average', 'total'),
-  minAttendance: wholeNumber(0, LIMITS.sessions).nullable(),
   ended: flag,
   sessionIds: ids,
   memberIds: ids,

@@ -1,7 +1,9 @@
 // The mirror is all that players' phones are told about an event. Every phone reads it again at
 // each change, so its bulk is rows of figures, with players named by their numbers.
+import { areStandingsHidden } from '../board/views.js';
+import { clockRound } from '../clock/clock.js';
 import { displayName, playerOf, playersAToZ } from '../event/players.js';
-import { currentRound, isOpen } from '../event/rounds.js';
+import { currentRound } from '../event/rounds.js';
 import { owedTables, SEATS, sitOutsOf, tablesOf } from '../event/tables.js';
 import { eventStandings, roundsShown } from '../standings/event.js';
 
@@ -50,20 +52,18 @@ function standingsOf(event) {
   return [rounds, rows];
 }
 
-function clockOf(event, serverAheadMs) {
-  const round = currentRound(event);
-  if (!round || !isOpen(round) || event.state === 'finished') return null;
+function getMirrorClock(event, serverAheadMs) {
+  const round = clockRound(event);
+  if (!round) return null;
   const { clockStartedAt, clockPausedRemainingSec } = round;
   return { clockStartedAt, clockPausedRemainingSec, serverAheadMs };
 }
-
-export const sharesStandings = ({ board }) => !board.hideStandings || board.showWinners;
 
 /** `serverAheadMs` is how far the server's time is ahead of the device that runs the clock. */
 export const mirrorOf = (event, serverAheadMs = 0) => ({
   name: event.name,
   message: event.message,
-  clock: clockOf(event, serverAheadMs),
+  clock: getMirrorClock(event, serverAheadMs),
   details: {
     date: event.date,
     state: event.state,
@@ -76,7 +76,7 @@ export const mirrorOf = (event, serverAheadMs = 0) => ({
   },
   players: JSON.stringify(playersAToZ(event).map((player) => playerRow(event, player))),
   seating: JSON.stringify(seatingOf(event)),
-  standings: sharesStandings(event) ? JSON.stringify(standingsOf(event)) : null,
+  standings: areStandingsHidden(event) ? null : JSON.stringify(standingsOf(event)),
 });
 
 const readPlayer = ([key, name, status, checkedIn]) => ({

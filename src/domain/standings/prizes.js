@@ -1,9 +1,11 @@
-// Side prizes, each only where the scores entered can support it. Fill-ins win none.
-import { playerOf } from '../event/players.js';
+// The podium, and side prizes, each only where the scores entered can support it. Fill-ins win none.
+import { displayName, playerOf } from '../event/players.js';
 import { enteredScores, hasHands } from '../scoring/card.js';
 import { isWin, scoreHand } from '../scoring/hand.js';
 import { countOf } from '../text.js';
 import { eventStandings } from './event.js';
+
+const MAX_NAMES_PER_STEP = 4;
 
 const winningHands = (event) =>
   event.rounds
@@ -35,4 +37,20 @@ export function sidePrizes(event) {
     prize('Biggest hand', winningHands(event), 'points', 'point'),
     ...event.rounds.map(highScore),
   ].filter(Boolean);
+}
+
+/** `[{ rank, tied, total, names }]`, left to right as a podium stands: second, first, third. */
+export function getPodiumSteps(event) {
+  return [2, 1, 3].flatMap((rank) => {
+    const rows = eventStandings(event).filter((row) => row.rank === rank);
+    const names = rows.map(({ playerId }) => displayName(event, playerId));
+    if (names.length > MAX_NAMES_PER_STEP) {
+      names.splice(
+        MAX_NAMES_PER_STEP - 1,
+        Infinity,
+        `and ${names.length - MAX_NAMES_PER_STEP + 1} more`,
+      );
+    }
+    return rows.slice(0, 1).map(({ tied, total }) => ({ rank, tied, total, names }));
+  });
 }

@@ -1,6 +1,7 @@
 // A season's standings, from each member's total in each session that they attended.
 import { cacheByIdentity } from '../cache.js';
 import { playerOf } from '../event/players.js';
+import { hasScores } from '../event/rounds.js';
 import { compareNames, countOf, searchKey } from '../text.js';
 import { eventStandings } from './event.js';
 import { assignRanks, roundedMean, toHundredths } from './ranking.js';
@@ -15,8 +16,7 @@ export function sessionsOf(season, events) {
 }
 
 /** The sessions that have a column: those with a score. */
-export const sessionsHeld = (season, events) =>
-  sessionsOf(season, events).filter(({ rounds }) => rounds.some(({ cards }) => cards.length > 0));
+export const sessionsHeld = (season, events) => sessionsOf(season, events).filter(hasScores);
 
 const totalsByClubPlayer = cacheByIdentity((session) => {
   const totals = new Map();
@@ -104,6 +104,16 @@ export function seasonStandings(season, events, clubPlayers = []) {
     return { ...row, moved: before && row.rank ? before - row.rank : null };
   });
 }
+
+/** "Played 5 of 6 · up 2", or "Played 2 of 6 · needs 1 more". */
+export const describeMember = ({ attended, cells, needs, moved }) =>
+  [
+    `Played ${attended} of ${cells.length}`,
+    needs && `needs ${needs} more`,
+    moved && `${moved > 0 ? 'up' : 'down'} ${Math.abs(moved)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 export function seasonLegend(season, heldCount) {
   const needed = countOf(Math.max(1, attendanceNeeded(season, heldCount)), 'session');

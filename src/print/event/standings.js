@@ -1,16 +1,17 @@
 import { playerOf, playersAToZ } from '../../domain/event/players.js';
 import { eventStandings, formatCell, roundsShown } from '../../domain/standings/event.js';
-import { signed, standingNote, standingsLegend } from '../../domain/standings/explain.js';
-import { formatPoints } from '../../domain/text.js';
+import { standingNote, standingsLegend } from '../../domain/standings/explain.js';
+import { formatPoints, signed } from '../../domain/text.js';
 import { figureColumn, nameColumn, numberColumn, rankColumn } from '../layout/columns.js';
 import { seriesFits, seriesPages } from '../layout/pages.js';
 import { eventCaption } from '../layout/parts.js';
 import { sheetOf } from '../layout/sheet.js';
 
+const adjusted = ({ adjustment }) => (adjustment === null ? '' : signed(adjustment));
+
 function columnsOf(event, rows, byRank, { em }) {
   const hasCredits = rows.some(({ cells }) => cells.some(({ credit }) => credit));
   const extra = hasCredits ? 1 : 0;
-  const adjusted = ({ adjustment }) => (adjustment === null ? '' : signed(adjustment));
   return {
     before: [byRank && rankColumn(em), numberColumn(em), nameColumn(standingNote)],
     series: roundsShown(event).map(({ number }) =>
@@ -41,8 +42,8 @@ export function standings(event, options) {
     rows,
     notes: [
       ...standingsLegend(event),
-      ...(columns.after[0] ? ['Adj. is the director’s penalties and bonuses.'] : []),
-      ...(isFinal ? [] : ['Tell the director if a score looks wrong.']),
+      rows.some(adjusted) && 'Adj. is the director’s penalties and bonuses.',
+      !isFinal && 'Tell the director if a score looks wrong.',
     ],
     empty: 'There are no players yet.',
   });

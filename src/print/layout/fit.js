@@ -7,7 +7,7 @@ export const LEADING = 1.18;
 // In ems, for Figtree's heaviest weight, and generous for the scripts that it leaves to the system.
 const WIDTHS = [
   [/[\u0300-\u036f\u200d\ufe0f]/, 0],
-  [/[ ijlI.,:;·'’!|]/, 0.3],
+  [/[ \u00a0ijlI.,:;·'’!|]/, 0.3],
   [/[frt()[\]-]/, 0.43],
   [/[acksvxyzeEFJL]/, 0.58],
   [/[a-ln-v\u00df-\u00e5\u00e7-\u00ff]/, 0.61],
@@ -18,6 +18,9 @@ const WIDTHS = [
 ];
 
 const WIDEST = 1.35;
+
+// A figure or an ordinary word shrinks to its box instead of breaking.
+const LONGEST_UNBROKEN_EMS = 11;
 
 const knownWidths = new Map();
 
@@ -50,7 +53,8 @@ function sizeToFit(text, { width, height }, wanted) {
   const onOneLine = Math.min(wanted, width / emsOf(text), height / LEADING);
   if (onOneLine >= wanted * 0.88) return onOneLine;
   const words = text.split(' ').map(emsOf);
-  for (let size = wanted; size > onOneLine; size *= 0.96) {
+  const longest = Math.min(Math.max(...words), LONGEST_UNBROKEN_EMS);
+  for (let size = Math.min(wanted, width / (longest + 0.01)); size > onOneLine; size *= 0.96) {
     if (linesNeeded(words, width / size) * size * LEADING <= height) return size;
   }
   return onOneLine;

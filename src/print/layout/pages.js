@@ -41,7 +41,7 @@ export function listPages(sheet, { heading, rows, notes, empty, canHalve, spareR
       grid({ ...table, rows: part, width, rowHeight, em }),
     );
     return html`<div class="list">${tables}</div>
-      ${notes && fit(notes.join(' '), notesBox, 0.78 * em, { look: 'notes' })}`;
+      ${notes && fit(notes.filter(Boolean).join(' '), notesBox, 0.78 * em, { look: 'notes' })}`;
   }
 
   return inGroupsOf(down * across, rows).map((part) =>

@@ -17,6 +17,8 @@ export const TICK_BOX = html`<i class="tick"></i>`;
 
 export const WRITING_LINE = html`<i class="line"></i>`;
 
+export const NAME_LINE = html`<span class="named">Name ${WRITING_LINE}</span>`;
+
 export const mastheadHeight = (em) => 3.2 * em + 5;
 
 /** A caption over a title, with a dashed stamp beside them. */

@@ -131,6 +131,9 @@ export const sharedStyles = ({ size, em }, fonts) =>
         width: 2.2em;
         border-bottom: 0.3mm solid;
       }
+      .named .line {
+        width: 11em;
+      }
       .tile {
         display: inline-block;
         width: 1.75em;

@@ -1,4 +1,5 @@
 import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
+import { EventSetupScreen } from './EventSetupScreen';
 import { EventsScreen } from './EventsScreen';
 import { OverviewScreen } from './OverviewScreen';
 
@@ -9,6 +10,13 @@ export const eventsRoutes = [
     title: 'Events',
     component: EventsScreen,
     tab: { icon: Calendar03Icon, color: 'indigo' },
+  },
+  { name: 'NewEvent', path: 'new-event', title: 'Event Setup', component: EventSetupScreen },
+  {
+    name: 'EventSetup',
+    path: 'events/:eventId/setup',
+    title: 'Event Setup',
+    component: EventSetupScreen,
   },
   { name: 'Overview', path: 'events/:eventId', title: 'Overview', component: OverviewScreen },
 ];

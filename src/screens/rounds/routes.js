@@ -1,1 +1,5 @@
-export const roundsRoutes = [];
+import { RoundsScreen } from './RoundsScreen';
+
+export const roundsRoutes = [
+  { name: 'Rounds', path: 'events/:eventId/rounds', title: 'Rounds', component: RoundsScreen },
+];

@@ -1,5 +1,7 @@
-import { handsCsv, scoresCsv, seasonCsv, standingsCsv } from '../../domain/files/csv.js';
+import { dayOf } from '../../domain/dates.js';
+import { handsCsv, scoresCsv, seasonCsv, standingsCsv, toCsv } from '../../domain/files/csv.js';
 import { fileName } from '../../domain/files/fileName.js';
+import { toLadderCsvRows } from '../../domain/plus/ladder.js';
 import { saveFile } from '../../service/files';
 import { openEvent } from '../events';
 import { notify } from '../notices';
@@ -25,4 +27,8 @@ export const exportHands = eventExport('hands', handsCsv);
 
 export const exportSeasonStandings = reported((season, events, clubPlayers) =>
   saveCsv([season.name, 'standings'], seasonCsv(season, events, clubPlayers)),
+);
+
+export const exportLadder = reported((rows) =>
+  saveCsv(['Club ladder', dayOf(Date.now())], toCsv(toLadderCsvRows(rows))),
 );

@@ -1,8 +1,8 @@
 // Changes to the roster. Once the plan stands, each says who would move before it happens.
 import * as attendance from '../../domain/changes/attendance.js';
 import { firstUnseated } from '../../domain/changes/lineup.js';
-import { previewMoves } from '../../domain/changes/preview.js';
 import { planStands } from '../../domain/changes/plan.js';
+import { previewMoves } from '../../domain/changes/preview.js';
 import * as roster from '../../domain/changes/roster.js';
 import * as substitutes from '../../domain/changes/substitutes.js';
 import { displayName, playerOf } from '../../domain/event/players.js';
@@ -11,6 +11,7 @@ import { placeOf } from '../../domain/event/tables.js';
 import { countOf, tidy } from '../../domain/text.js';
 import { changeEvent } from '../changeEvent';
 import { ask, confirm } from '../notices';
+import { linkEntries } from './clubPlayers';
 import { withEventAndHistory } from './seating';
 
 // The result that the director was shown is the one saved, unless the event has changed meanwhile.
@@ -58,9 +59,11 @@ async function arrive(event, { idIn, ...question }, change, history) {
   return chosen && commit(event, chosen, { ...change, apply });
 }
 
-/** The one way onto a roster. `entries` is `[{ name, clubId, clubPlayerId }]`. */
-export const addPlayers = (eventId, entries) =>
-  withEventAndHistory(eventId, (event, history) => {
+/** `newEntries` is `[{ name, clubId, clubPlayerId }]`. Returns the event, or null if cancelled. */
+export const addPlayers = (eventId, newEntries) =>
+  withEventAndHistory(eventId, async (event, history) => {
+    const entries = await linkEntries(event, newEntries);
+    if (!entries) return null;
     const who = entries.length === 1 ? tidy(entries[0].name) : countOf(entries.length, 'player');
     const question = { title: `Add ${who}?`, confirmLabel: 'Add to the roster' };
     const change = {
@@ -78,14 +81,6 @@ const playerAction = (act) => (eventId, playerId, details) =>
   withEventAndHistory(eventId, (event, history) =>
     act({ event, playerId, history, who: displayName(event, playerId) }, details),
   );
-
-export const editPlayer = playerAction(({ event, playerId }, fields) =>
-  changeEvent(event.id, {
-    name: 'editPlayer',
-    label: `${tidy(fields.name)} saved`,
-    apply: (state) => roster.renamePlayer(state, playerId, fields),
-  }),
-);
 
 export const removePlayer = playerAction(({ event, playerId, who, history }) =>
   changeAfterAsking(
@@ -209,18 +204,22 @@ export const setKeptApart = playerAction(
 );
 
 /** `cover` is `{ number, forTheRest }`, with a `substituteId` or a `newcomer` for the roster. */
-export const addSubstitute = playerAction(({ event, playerId, who }, { newcomer, ...cover }) => {
-  const name = newcomer ? tidy(newcomer.name) : displayName(event, cover.substituteId);
-  return changeEvent(event.id, {
-    name: 'substitute',
-    label: `${name} plays for ${who} ${cover.forTheRest ? 'from' : 'in'} round ${cover.number}`,
-    apply: (state) => {
-      const joined = newcomer ? roster.enrol(state, [newcomer]) : state;
-      const substituteId = newcomer ? joined.players.at(-1).id : cover.substituteId;
-      return substitutes.substitute(joined, { ...cover, playerId, substituteId });
-    },
-  });
-});
+export const addSubstitute = playerAction(
+  async ({ event, playerId, who }, { newcomer, ...cover }) => {
+    const entries = newcomer ? await linkEntries(event, [newcomer]) : [];
+    if (!entries) return null;
+    const name = newcomer ? tidy(newcomer.name) : displayName(event, cover.substituteId);
+    return changeEvent(event.id, {
+      name: 'substitute',
+      label: `${name} plays for ${who} ${cover.forTheRest ? 'from' : 'in'} round ${cover.number}`,
+      apply: (state) => {
+        const joined = newcomer ? roster.enrol(state, entries) : state;
+        const substituteId = newcomer ? joined.players.at(-1).id : cover.substituteId;
+        return substitutes.substitute(joined, { ...cover, playerId, substituteId });
+      },
+    });
+  },
+);
 
 export const cancelSubstitute = playerAction(({ event, playerId, who }, number) =>
   changeEvent(event.id, {

@@ -13,18 +13,17 @@ function savedLabel(eventId, number, table) {
 
 const nameIn = (eventId, playerId) => displayName(currentEvent(eventId), playerId);
 
-export const saveTableTotals = (eventId, { round, table, scores, origin, label, onUndo }) =>
+export const saveTableTotals = (eventId, { round, table, scores }) =>
   changeEvent(eventId, {
     name: 'saveTotals',
-    label: label ?? savedLabel(eventId, round, table),
-    apply: (event) => entry.saveTotals(event, round, table, scores, origin),
-    onUndo,
+    label: savedLabel(eventId, round, table),
+    apply: (event) => entry.saveTotals(event, round, table, scores),
   });
 
-export const saveTableHands = (eventId, { round, table, hands }) =>
+export const saveTableHands = (eventId, { round, table, hands, label }) =>
   changeEvent(eventId, {
     name: 'saveHands',
-    label: savedLabel(eventId, round, table),
+    label,
     apply: (event) => entry.saveHands(event, round, table, hands),
   });
 

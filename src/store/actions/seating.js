@@ -13,7 +13,8 @@ import { changeEvent } from '../changeEvent';
 import { useClub } from '../club';
 import { currentEvent, openEvent, openEvents, thisMoment } from '../events';
 import { useLibrary } from '../library';
-import { ask, confirm, notifyFailure } from '../notices';
+import { ask, confirm } from '../notices';
+import { reported } from './reported';
 
 /** By event id, how far planning has got, from 0 to 1. Undefined when none is under way. */
 export const usePlanning = create(() => ({}));
@@ -28,15 +29,10 @@ function earlierSessions({ id, seasonId }) {
 }
 
 /** Runs `task(event, history)`. Resolves to its result, or to null after saying why it failed. */
-export async function withEventAndHistory(eventId, task) {
-  try {
-    const history = await earlierSessions(await openEvent(eventId));
-    return await task(currentEvent(eventId), history);
-  } catch (error) {
-    notifyFailure(error);
-    return null;
-  }
-}
+export const withEventAndHistory = reported(async (eventId, task) => {
+  const history = await earlierSessions(await openEvent(eventId));
+  return task(currentEvent(eventId), history);
+});
 
 async function showingProgress(eventId, plan) {
   try {

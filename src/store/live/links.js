@@ -1,17 +1,36 @@
 // The live links that this device keeps up to date. They sit beside the events, never in them, so
 // no backup file carries a link or its code.
-import { cacheByIdentity } from '../../domain/cache.js';
+import { plusStatus, signedInUid } from '../plus/account';
 import { createSavedStore } from '../savedStore';
 
-export const useLinks = createSavedStore('links', { byEvent: {} });
+/**
+ * By event id: `{ id, owner, holder, url, code }`, the `submissions` that wait, the ids of those
+ * `decided` here, and when each of the `checkIns` already applied was made.
+ */
+export const useLinks = createSavedStore('live links', { byEvent: {} });
 
-export const heldLink = (eventId) => useLinks.getState().byEvent[eventId];
+export const getStoredLink = (eventId) => useLinks.getState().byEvent[eventId];
 
-export const outlineOf = cacheByIdentity(({ url, code, submissions }) => ({
-  url,
-  code,
-  waiting: submissions.length,
-}));
+export const getLinkedEventIds = () => Object.keys(useLinks.getState().byEvent);
+
+/** A held link sleeps while its account is signed out or its subscription has lapsed. */
+export function getActiveLink(eventId) {
+  const link = getStoredLink(eventId);
+  return link && link.owner === signedInUid() && plusStatus() === 'active' ? link : null;
+}
 
 /** `{ url, code, waiting }` while the event's link is on, otherwise null. */
-export const liveLinkOf = (eventId) => (heldLink(eventId) ? outlineOf(heldLink(eventId)) : null);
+export function getLiveLink(eventId) {
+  const link = getActiveLink(eventId);
+  return link && { url: link.url, code: link.code, waiting: link.submissions.length };
+}
+
+export function updateLink(eventId, fields) {
+  const { byEvent } = useLinks.getState();
+  useLinks.change({ byEvent: { ...byEvent, [eventId]: { ...byEvent[eventId], ...fields } } });
+}
+
+export function removeLink(eventId) {
+  const { [eventId]: _removed, ...byEvent } = useLinks.getState().byEvent;
+  useLinks.change({ byEvent });
+}

@@ -1,8 +1,7 @@
 // Who is signed in on this device, and what the server last said of their subscription.
 import { createSavedStore } from '../savedStore';
 import { useSaving } from '../saving';
-import { useStartup } from '../startup';
-import { firebaseSettings, plusApi } from './api';
+import { getBilling, firebaseSettings, plusApi } from './api';
 
 /** `ladder` and `snapshots` are the last copies fetched, which are read offline. */
 export const SIGNED_OUT = {
@@ -21,9 +20,11 @@ export const signedInUid = () => useAccount.getState().user?.uid ?? null;
 export const sendingUid = () =>
   useSaving.getState().leading && firebaseSettings() ? signedInUid() : null;
 
-/** Saves what was fetched for `uid`, unless they have signed out meanwhile. */
+/** Keeps what was fetched for `uid`, unless they have signed out meanwhile. */
 export function keepFor(uid, fields) {
-  if (uid === sendingUid()) useAccount.change(fields);
+  if (!uid || uid !== signedInUid()) return;
+  if (sendingUid()) useAccount.change(fields);
+  else useAccount.setState(fields);
 }
 
 function statusOf({ user, entitlement }) {
@@ -39,27 +40,33 @@ export const plusStatus = () => statusOf(useAccount.getState());
 export const usePlusStatus = () => useAccount(statusOf);
 
 // A store renews by itself, and the server hears of it from the newer receipt.
-async function withRenewal(held, api, uid) {
-  const bought = await useStartup.getState().services.billing?.getEntitlement();
-  const renewed = bought?.active && Date.parse(bought.expiresAt) > Date.parse(held.expiresAt);
-  return renewed ? api.call('redeemReceipt', { receipt: bought.receipt }, uid) : held;
+async function redeemRenewal(current, api, uid) {
+  const storeEntitlement = await getBilling()?.getEntitlement();
+  const renewed =
+    storeEntitlement?.active &&
+    Date.parse(storeEntitlement.expiresAt) > Date.parse(current.expiresAt);
+  return renewed ? api.call('redeemReceipt', { receipt: storeEntitlement.receipt }, uid) : current;
 }
 
-let latestCheck = 0;
+let requestCount = 0;
+let lastAppliedNumber = 0;
 
-/** Asks the server, and resolves to whether it answered. With no answer, nothing changes. */
-export async function refreshEntitlement() {
-  const uid = signedInUid();
-  const asked = performance.now();
-  try {
-    const api = await plusApi();
-    const held = await api.call('readEntitlement', {}, uid);
-    const entitlement = await withRenewal(held, api, uid).catch(() => held);
-    // Answers can overtake each other.
-    if (asked >= latestCheck) keepFor(uid, { entitlement });
-    latestCheck = Math.max(asked, latestCheck);
-    return true;
-  } catch {
-    return false;
+/** Keeps the entitlement that `request(api)` resolves to, unless a later answer has overtaken it. */
+export async function requestEntitlement(uid, request) {
+  const requestNumber = ++requestCount;
+  const entitlement = await request(await plusApi());
+  if (requestNumber > lastAppliedNumber) {
+    lastAppliedNumber = requestNumber;
+    keepFor(uid, { entitlement });
   }
+  return entitlement;
+}
+
+/** Resolves to the entitlement. With no answer it resolves to null, and nothing changes. */
+export function refreshEntitlement() {
+  const uid = signedInUid();
+  return requestEntitlement(uid, async (api) => {
+    const current = await api.call('readEntitlement', {}, uid);
+    return redeemRenewal(current, api, uid).catch(() => current);
+  }).catch(() => null);
 }

@@ -116,6 +116,13 @@ describe('fixed rotation', () => {
     for (const round of event.rounds) expect(sizesIn(round).sort()).toEqual([3, 3, 4, 4]);
   });
 
+  test('a room that changes size is drawn afresh, avoiding those who have already met', async () => {
+    const underWay = afterRounds(await plan(fixedRoom(29, 3)), 1);
+    const event = await plan(withPlayers(underWay, { p1: { status: 'withdrawn', leftRound: 2 } }));
+    expect(sizesIn(event.rounds[1])).toEqual([4, 4, 4, 4, 4, 4, 4]);
+    expect(costOf(event)).toBe(0);
+  });
+
   test('two tables are mixed for variety instead', async () => {
     expect(costOf(await plan(fixedRoom(8, 3)))).toBe(costOf(await plan(room(8, 3))));
   });

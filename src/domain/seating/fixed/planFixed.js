@@ -3,10 +3,11 @@ import { roundOf } from '../../event/rounds.js';
 import { SEATS, tablesOf } from '../../event/tables.js';
 import { shuffled } from '../../random.js';
 import { chairAt, seatsFrom, tableAt } from '../chairs.js';
-import { exchange, pickFrom } from '../lists.js';
+import { exchange, forEachPair, pickFrom } from '../lists.js';
 import { layRoutes, moveOn, withStationaryHome } from './routes.js';
 
-const TRIES_TO_PART = 1500;
+const TRIES_TO_KEEP_APART = 1500;
+const REDRAW_SEAT_BUDGET = 60_000;
 const SHARE_OF_BUDGET = 0.85;
 
 /** The round before as chairs, if the room still has as many tables and people at them. */
@@ -31,16 +32,51 @@ function pairsTogether(chairs, pairs) {
   return pairs.filter(([one, other]) => tables.has(one) && tables.get(one) === tables.get(other));
 }
 
-/** Every round that follows from `opening`, and each time that a keep-apart pair meets in them. */
-function* playOut(opening, lineups, routes, keepApart) {
+/** Every round that follows from `opening`, and each meeting of one of `pairs` in them. */
+function* simulateRounds(opening, pairs, { lineups, routes }) {
   const rounds = [];
-  const clashes = [];
+  const meetings = [];
   for (const { playerIds } of lineups) {
     rounds.push(rounds.length === 0 ? opening : moveOn(rounds.at(-1), playerIds, routes));
-    clashes.push(...pairsTogether(rounds.at(-1), keepApart));
+    meetings.push(...pairsTogether(rounds.at(-1), pairs));
     yield;
   }
-  return { rounds, clashes };
+  return { rounds, meetings };
+}
+
+/** The rounds that follow from `opening`, once routes are exchanged so that `pairs` meet least. */
+function* minimizeMeetings(pairs, opening, context, maxAttempts) {
+  const { movable, onRoutes, random, budget } = context;
+  let best = yield* simulateRounds(opening, pairs, context);
+  for (let attempt = 0; attempt < maxAttempts && movable.length > 1; attempt += 1) {
+    if (best.meetings.length === 0 || budget.spent > SHARE_OF_BUDGET) break;
+    const chairs = [...best.rounds[0]];
+    // After a sit-out a player is on someone else's route, so at times the one to move is a third.
+    const oneOfPair = pickFrom(pickFrom(best.meetings, random), random);
+    const movesThird = !movable.includes(oneOfPair) || random() < attempt / maxAttempts;
+    const mover = movesThird ? pickFrom(movable, random) : oneOfPair;
+    exchange(chairs, chairs.indexOf(mover), chairs.indexOf(pickFrom(movable, random)));
+    const candidate = yield* simulateRounds(chairs, pairs, context);
+    // A draw may change freely, but nobody leaves a route that they are on unless it helps.
+    const gain = best.meetings.length - candidate.meetings.length;
+    if (gain > 0 || (gain === 0 && !onRoutes)) best = candidate;
+  }
+  return best.rounds;
+}
+
+/** A draw. One made during the day avoids, as far as it quickly can, pairs who have already met. */
+function* drawOpening(event, context) {
+  const [first] = context.lineups;
+  const drawn = withStationaryHome(draw(first, context.random), context.routes);
+  const previousPairs = [];
+  for (const round of event.rounds.slice(0, first.number - 1)) {
+    for (const { playerIds } of tablesOf(round))
+      forEachPair(playerIds, (...pair) => previousPairs.push(pair));
+    yield;
+  }
+  if (previousPairs.length === 0) return drawn;
+  const maxAttempts = REDRAW_SEAT_BUDGET / (drawn.length * event.rounds.length);
+  return (yield* minimizeMeetings(previousPairs, drawn, context, maxAttempts))[0];
 }
 
 /** The seats of each lineup's round. The lineups are consecutive, and all have the same tables. */
@@ -48,25 +84,20 @@ export function* planFixed(event, lineups, { homes, random, budget }) {
   const [first] = lineups;
   const routes = layRoutes(event, homes, first.tableSizes);
   const before = chairsBefore(event, first);
+  const movable = first.playerIds.filter((id) => !homes.has(id));
+  const context = { lineups, routes, movable, onRoutes: before !== null, random, budget };
   const opening = before
     ? moveOn(withStationaryHome(before, routes), first.playerIds, routes)
-    : withStationaryHome(draw(first, random), routes);
-  let best = yield* playOut(opening, lineups, routes, event.keepApart);
-
-  // Keep-apart pairs are parted by exchanging two people's routes.
-  const movable = first.playerIds.filter((id) => !homes.has(id));
-  for (let tries = 0; tries < TRIES_TO_PART && movable.length > 1; tries += 1) {
-    if (best.clashes.length === 0 || budget.spent > SHARE_OF_BUDGET) break;
-    const chairs = [...best.rounds[0]];
-    // After a sit-out a player is on someone else's route, so at times the one to move is a third.
-    const clashing = pickFrom(pickFrom(best.clashes, random), random);
-    const triesThird = !movable.includes(clashing) || random() < tries / TRIES_TO_PART;
-    const mover = triesThird ? pickFrom(movable, random) : clashing;
-    exchange(chairs, chairs.indexOf(mover), chairs.indexOf(pickFrom(movable, random)));
-    const tried = yield* playOut(chairs, lineups, routes, event.keepApart);
-    // A draw may change freely, but nobody leaves a route that they are on unless it helps.
-    const gain = best.clashes.length - tried.clashes.length;
-    if (gain > 0 || (gain === 0 && !before)) best = tried;
+    : yield* drawOpening(event, context);
+  const seatings = [];
+  for (const chairs of yield* minimizeMeetings(
+    event.keepApart,
+    opening,
+    context,
+    TRIES_TO_KEEP_APART,
+  )) {
+    seatings.push(seatsFrom(chairs));
+    yield;
   }
-  return best.rounds.map(seatsFrom);
+  return seatings;
 }

@@ -1,0 +1,27 @@
+import { button, heading, openEvent } from '../../test/e2e/support/app.js';
+import {
+  clickButton,
+  downloadFile,
+  expectText,
+  openTab,
+  uploadFile,
+} from '../../test/e2e/support/steps.js';
+import { createMidRoundEvent } from '../samples/midRoundEvent.js';
+
+export async function tour(page, stop) {
+  await openEvent(page, await createMidRoundEvent({ scoreMode: 'hands' }), 'export');
+  await expectText(page, 'Hands CSV');
+  await stop('export');
+  await uploadFile(page, /Restore from file/, await downloadFile(page, /Back up this event/));
+  await button(page, 'Overwrite').waitFor();
+  await stop('restore');
+  await clickButton(page, 'Overwrite');
+  await openTab(page, 'Settings');
+  await stop('main');
+  for (const title of ['Recently deleted', 'Help', 'Privacy', 'Licences']) {
+    await clickButton(page, new RegExp(`^${title}`));
+    await heading(page, title).waitFor();
+    await stop(title.toLowerCase().replace(' ', '-'));
+    await clickButton(page, 'Back');
+  }
+}

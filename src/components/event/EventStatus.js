@@ -1,3 +1,0 @@
-import { ApprovalsBadge } from '../live/ApprovalsBadge';
-
-export const EventStatus = ({ eventId }) => <ApprovalsBadge eventId={eventId} />;

@@ -1,0 +1,23 @@
+import ChartIncreaseIcon from '@hugeicons/core-free-icons/ChartIncreaseIcon';
+import CloudUploadIcon from '@hugeicons/core-free-icons/CloudUploadIcon';
+import { lookOf } from '../event/sections';
+
+export const PLUS_FEATURES = {
+  live: {
+    name: 'Live share',
+    look: lookOf('LiveShare'),
+    text: 'Players follow seats, the clock and standings on their own phones, check in, and send in their table’s scores.',
+  },
+  ladder: {
+    name: 'Ladder',
+    screen: 'Ladder',
+    look: { icon: ChartIncreaseIcon, color: 'orange' },
+    text: 'One rating for every club player, across all your events.',
+  },
+  backups: {
+    name: 'Cloud Backups',
+    screen: 'CloudBackups',
+    look: { icon: CloudUploadIcon, color: 'teal' },
+    text: 'Keep events in your account and restore them on any device.',
+  },
+};

@@ -1,0 +1,23 @@
+import { nextPendingRound } from '../../domain/event/rounds.js';
+import { useEventNavigation } from '../../hooks/useEventNavigation';
+import { useTask } from '../../hooks/useTask';
+import { seatNextRound } from '../../store/actions/seating';
+import { Button } from '../common/Button';
+
+/** The main action for the round shown on the Rounds screen. */
+export const RoundButton = ({ event, round }) => {
+  const go = useEventNavigation(event.id);
+  const [seatRound, isSeating] = useTask(() => seatNextRound(event.id));
+  if (round.state !== 'pending')
+    return (
+      <Button label="Enter scores" onPress={() => go.to('ScoreEntry', { round: round.number })} />
+    );
+  return (
+    <Button
+      label={`Seat round ${round.number}`}
+      disabled={round !== nextPendingRound(event)}
+      busy={isSeating}
+      onPress={seatRound}
+    />
+  );
+};

@@ -1,0 +1,20 @@
+import { useTextScale } from '../../hooks/useLayout';
+import { Row } from '../common/Layout';
+import { Text } from '../common/Text';
+
+export const ScoreHeadings = ({ firstColumn = 'Player' }) => {
+  const scale = Math.min(useTextScale(), 1.6);
+  return (
+    <Row aria-hidden>
+      <Text variant="label" tone="muted" grow>
+        {firstColumn}
+      </Text>
+      <Text variant="label" tone="muted" align="center" style={{ minWidth: 96 * scale }}>
+        Points
+      </Text>
+      <Text variant="label" tone="muted" align="center" style={{ minWidth: 54 * scale }}>
+        Mahjs
+      </Text>
+    </Row>
+  );
+};

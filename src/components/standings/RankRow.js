@@ -1,0 +1,72 @@
+import { space, themedStyles } from '../../theme';
+import { Labelled } from '../common/Labelled';
+import { Row } from '../common/Layout';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { RankBadge } from './RankBadge';
+
+export const RankRow = ({ row, name, detail, cells, figures, shape, onPress }) => {
+  const styles = useStyles();
+  const figureWidth =
+    shape.scale > 1.3 && shape.underName ? styles.tight : { minWidth: shape.figure };
+  const getFigureVariant = (text, index) => {
+    if (index < figures.length - 1) return 'strong';
+    return text.length > 5 ? 'stamp' : 'heading';
+  };
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Row gap="none">
+        <Row grow>
+          <RankBadge rank={row.rank} tied={row.tied} />
+          <Labelled title={name} detail={detail} />
+        </Row>
+        {!shape.underName &&
+          cells.map(({ label, text, struck }) => (
+            <Text
+              key={label}
+              tone="muted"
+              align="right"
+              style={[{ minWidth: shape.cell }, struck && styles.struck]}
+            >
+              {text}
+            </Text>
+          ))}
+        {figures.map((text, index) => (
+          <Text
+            key={index}
+            variant={getFigureVariant(text, index)}
+            align="right"
+            style={figureWidth}
+          >
+            {text}
+          </Text>
+        ))}
+      </Row>
+      {shape.underName && (
+        <Row gap="none" wrap style={styles.under}>
+          {cells.map(({ label, text, struck }) => (
+            <Text
+              key={label}
+              variant="caption"
+              tone="muted"
+              style={[styles.cell, { minWidth: shape.cell }]}
+            >
+              {label}{' '}
+              <Text variant="label" style={struck && styles.struck}>
+                {text}
+              </Text>
+            </Text>
+          ))}
+        </Row>
+      )}
+    </Touchable>
+  );
+};
+
+const useStyles = themedStyles((theme) => ({
+  row: { gap: 2, paddingVertical: 9, borderBottomWidth: 1, borderBottomColor: theme.hairline },
+  under: { paddingLeft: 46 },
+  cell: { paddingRight: 6 },
+  tight: { paddingLeft: space.sm },
+  struck: { textDecorationLine: 'line-through' },
+}));

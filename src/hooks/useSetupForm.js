@@ -1,0 +1,23 @@
+import { Refusal } from '../domain/refusal.js';
+import { clearNotice } from '../store/notices';
+import { useForm } from './useForm';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useTask } from './useTask';
+
+/**
+ * A full-screen form with a leave guard. `save(values)` returns a truthy result on success, which
+ * is then passed to `onSaved`.
+ */
+export function useSetupForm({ initialValues, validate, save, onSaved }) {
+  const form = useForm(initialValues, validate);
+  const leaveUnguarded = useLeaveGuard(form.isDirty);
+  const [submitForm, isSaving] = useTask(async () => {
+    // The invalid field may be scrolled out of view, so the notice repeats its message.
+    if (!form.checkValidity())
+      throw new Refusal(Object.values(validate(form.values)).find(Boolean));
+    clearNotice();
+    const result = await save(form.values);
+    if (result) leaveUnguarded(() => onSaved(result));
+  });
+  return { ...form, submitForm, isSaving };
+}

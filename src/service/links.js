@@ -1,0 +1,5 @@
+import { Platform, Share } from 'react-native';
+
+export const canShareLink = true;
+
+export const shareLink = (url) => Share.share(Platform.OS === 'ios' ? { url } : { message: url });

@@ -1,0 +1,2 @@
+/** No-op: native lists use `scrollEnabled` instead. Returns an unsubscribe function. */
+export const blockTouchScrollWhile = () => () => {};
