@@ -38,6 +38,7 @@ export default defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       // The resolver doesn't read packages' export maps; the bundlers check those imports.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/named': 'error',
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },

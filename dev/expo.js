@@ -5,5 +5,4 @@ import { expo } from '../scripts/expo.js';
 // Expo serves a public folder only from inside the project that it runs.
 cpSync('public', 'dev/public', { recursive: true });
 
-const [command, ...options] = process.argv.slice(2);
-expo(command, 'dev', ...options);
+expo(...process.argv.slice(2), 'dev');

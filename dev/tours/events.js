@@ -11,8 +11,8 @@ export async function tour(page, stop) {
   await field(page, 'Event name').fill('Winter Open');
   await selectOption(page, 'Fixed');
   await clickButton(page, /Edit the rules/);
-  await page.getByLabel('Jokerless, × card value', { exact: true }).scrollIntoViewIfNeeded();
   await stop('setup-rules');
+  await clickButton(page, 'Done');
   await clickButton(page, 'Create event');
   await clickButton(page, 'Add players');
   await field(page, 'Names, one on each line').fill(

@@ -28,7 +28,7 @@ export async function tour(page, stop) {
   await field(page, 'Player number').fill('4');
   await stop('by-player');
   await field(page, 'Player number').fill('');
-  await selectOption(page, 'Hand by hand');
+  await selectOption(page, 'By hand');
   const [winner, thrower] = getPlayerNames(event, 7, 2);
   await button(page.getByRole('main'), new RegExp(winner)).click();
   await selectOption(page, thrower);

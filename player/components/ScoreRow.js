@@ -24,7 +24,7 @@ const Figure = ({ onType, ...props }) => (
 /** One seat of the card. The sign has a key of its own, since an iPhone's number pad has no minus. */
 export const ScoreRow = ({ live, seat, player, typed, problem, onChange }) => {
   function changeSign({ currentTarget }) {
-    onChange({ ...typed, points: applyKey(typed.points.trim(), 'sign', { field: 'points' }) });
+    onChange({ ...typed, points: applyKey(typed.points.trim(), 'sign', 'points') });
     currentTarget.nextElementSibling.focus();
   }
   return (

@@ -8,11 +8,12 @@ import { applyKey } from '../domain/scoring/draft.js';
  */
 export function useScoreFields(fields, onSubmit) {
   const inputs = useRef(new Map());
-  const [focus, setFocus] = useState({ key: fields[0].key, isPristine: true });
+  // While `prefix` is not null, the next digit replaces the field's text with `prefix + digit`.
+  const [focus, setFocus] = useState({ key: fields[0].key, prefix: '' });
   const active = fields.find(({ key }) => key === focus.key) ?? fields[0];
 
   function focusField(key) {
-    setFocus({ key, isPristine: true });
+    setFocus({ key, prefix: '' });
     inputs.current.get(key)?.focus();
   }
 
@@ -31,8 +32,14 @@ export function useScoreFields(fields, onSubmit) {
 
   function pressKey(key) {
     if (key === 'next') return advanceFrom(active);
-    active.onChange(applyKey(active.value, key, { field: active.type, replace: focus.isPristine }));
-    setFocus({ key: active.key, isPristine: false });
+    const isDigit = /^\d$/.test(key);
+    const text = isDigit ? (focus.prefix ?? active.value) : active.value;
+    active.onChange(applyKey(text, key, active.type));
+    const keepsPrefix = key === 'sign' && focus.prefix !== null;
+    setFocus({
+      key: active.key,
+      prefix: keepsPrefix ? applyKey(focus.prefix, key, active.type) : null,
+    });
     if (key === 'blank') moveFocus(active, 1);
   }
 
@@ -41,7 +48,7 @@ export function useScoreFields(fields, onSubmit) {
     value: field.value,
     isActive: field === active,
     onChangeText: field.onChange,
-    onFocus: () => setFocus({ key: field.key, isPristine: true }),
+    onFocus: () => setFocus({ key: field.key, prefix: '' }),
     onSubmitEditing: () => advanceFrom(field),
     onKeyPress(keyEvent) {
       const step = { ArrowUp: -1, ArrowDown: 1 }[keyEvent.nativeEvent.key];

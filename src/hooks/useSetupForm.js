@@ -1,5 +1,3 @@
-import { Refusal } from '../domain/refusal.js';
-import { clearNotice } from '../store/notices';
 import { useForm } from './useForm';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useTask } from './useTask';
@@ -12,10 +10,7 @@ export function useSetupForm({ initialValues, validate, save, onSaved }) {
   const form = useForm(initialValues, validate);
   const leaveUnguarded = useLeaveGuard(form.isDirty);
   const [submitForm, isSaving] = useTask(async () => {
-    // The invalid field may be scrolled out of view, so the notice repeats its message.
-    if (!form.checkValidity())
-      throw new Refusal(Object.values(validate(form.values)).find(Boolean));
-    clearNotice();
+    if (!form.checkValidity()) return;
     const result = await save(form.values);
     if (result) leaveUnguarded(() => onSaved(result));
   });

@@ -7,8 +7,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { enableScreens } from 'react-native-screens';
 import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../theme';
 import { linking } from './linking';
@@ -16,6 +17,9 @@ import { placedScreen } from './placedScreen';
 import { PUSHED, routeNamed, TABS } from './routes';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
+
+// Off by default on web, where it removes inactive tabs from the keyboard focus order.
+if (Platform.OS === 'web') enableScreens();
 
 export const navigationRef = createNavigationContainerRef();
 

@@ -1,5 +1,7 @@
 // Calls the emulated functions over HTTP, as the app does.
+import { randomUUID } from 'node:crypto';
 import { addressOf, FUNCTIONS_URL } from '../../dev/emulators.js';
+import { writeBackup } from '../../src/domain/files/backup.js';
 
 const SIGN_IN = `http://${addressOf('auth')}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=demo`;
 
@@ -24,4 +26,12 @@ async function credentialsOf({ email, password }) {
 export async function callAs(account, name, data = {}) {
   const headers = account ? await credentialsOf(account) : {};
   return (await post(`${FUNCTIONS_URL}/${name}`, { data }, headers)).result;
+}
+
+/** Uploads `event` as a one-chunk cloud backup. Returns the account's snapshots. */
+export async function uploadSnapshot(account, event, requestId = randomUUID()) {
+  const uploadId = randomUUID();
+  const text = writeBackup({ events: [event], seasons: [], clubPlayers: [] });
+  await callAs(account, 'sendSnapshotChunk', { uploadId, index: 0, text });
+  return callAs(account, 'finishSnapshot', { uploadId, requestId, chunkCount: 1 });
 }

@@ -13,7 +13,7 @@ const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 /** Lets saves and the notices that follow them finish. */
 export const settle = () =>
   act(async () => {
-    await new Promise((resolve) => setTimeout(resolve, 5));
+    await new Promise((resolve) => setTimeout(resolve, 40));
     await saveNow();
   });
 

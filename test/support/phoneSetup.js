@@ -42,3 +42,30 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(60),
   };
 });
+
+jest.mock('expo-file-system', () => {
+  const contents = new Map();
+  class File {
+    constructor(...segments) {
+      this.uri = segments.join('/');
+    }
+    get size() {
+      return contents.get(this.uri).length;
+    }
+    create() {}
+    write(text) {
+      contents.set(this.uri, text);
+    }
+    async move() {}
+    async text() {
+      return contents.get(this.uri);
+    }
+    async arrayBuffer() {
+      return new TextEncoder().encode(contents.get(this.uri)).buffer;
+    }
+    async base64() {
+      return '';
+    }
+  }
+  return { File, Paths: { cache: 'cache' } };
+});

@@ -29,7 +29,7 @@ const RankPanel = ({ title, rows, columns, getName, getValue }) => {
         size={size}
         heavy
         tone={row.rank && row.rank <= 3 ? 'green' : 'ink'}
-        style={{ minWidth: 66 * unit }}
+        style={{ minWidth: (rows.length < 10 ? 60 : 84) * unit }}
       >
         {formatRank(row)}
       </BoardText>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { clockRound } from '../../domain/clock/clock.js';
 import { formatDay } from '../../domain/dates.js';
 import { nextPendingRound } from '../../domain/event/rounds.js';
 import { countOf } from '../../domain/text.js';
@@ -8,7 +9,7 @@ import { LiveQr } from '../live/LiveQr';
 import { BoardText, useBoardScale } from './BoardText';
 
 function getGreeting(event) {
-  if (event.state === 'draft') return 'Welcome to';
+  if (event.state === 'draft' || clockRound(event)) return 'Welcome to';
   const next = event.state === 'running' && nextPendingRound(event);
   return next ? `Round ${next.number} is next` : 'The winners are coming up';
 }

@@ -31,7 +31,13 @@ export const ClockHero = ({ event, round }) => {
     >
       <Row wrap spread>
         <Stack gap="none" style={styles.time}>
-          <TimeLeft event={event} round={round} variant="giant" allowFontScaling={false} />
+          <TimeLeft
+            event={event}
+            round={round}
+            variant="giant"
+            tone="white"
+            allowFontScaling={false}
+          />
           <Text variant="strong" tone="white">
             {countOf(seatedCount, 'player')} at {countOf(tables.length, 'table')}
           </Text>

@@ -4,7 +4,7 @@ import { ContentWidth, Stack, useColumns, useContentWidth } from './Layout';
 import { LongList } from './LongList';
 
 /** A virtualized grid whose column count follows `minWidth`. `renderCell` receives one item. */
-export const GridList = ({ minWidth, renderCell, header, footer, ...props }) => {
+export const GridList = ({ minWidth, renderCell, header, ...props }) => {
   const columnCount = useColumns(minWidth);
   const cellWidth = (useContentWidth() + space.md) / columnCount - space.md;
   return (
@@ -18,7 +18,7 @@ export const GridList = ({ minWidth, renderCell, header, footer, ...props }) => 
           </View>
         )}
         ListHeaderComponent={header ? <Stack style={styles.section}>{header}</Stack> : null}
-        ListFooterComponent={footer ? <Stack style={styles.section}>{footer}</Stack> : null}
+
         {...props}
       />
     </View>

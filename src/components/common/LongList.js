@@ -7,6 +7,7 @@ const STAY_PUT = { disabled: true };
 /** A list that draws only the rows in view. Put it in a `<Screen scroll={false}>`. */
 export const LongList = (props) => (
   <FlashList
+    tabIndex={0}
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={STAY_PUT}
     contentContainerStyle={styles.content}

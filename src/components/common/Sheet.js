@@ -49,6 +49,8 @@ export const QuestionHost = ({ sheetId }) => {
 /** A bottom sheet on a phone and a dialog on a wide screen. It is open for as long as it is rendered. */
 export const Sheet = ({ footer, ...props }) => {
   const id = useId();
+  const hasSheetAbove = useOpenSheets(({ ids }) => ids.includes(id) && ids.at(-1) !== id);
+  const hasQuestion = useNotices(({ question }) => question !== null);
   useEffect(() => {
     useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () =>
@@ -61,5 +63,5 @@ export const Sheet = ({ footer, ...props }) => {
       <QuestionHost sheetId={id} />
     </>
   );
-  return <SheetFrame footer={foot} {...props} />;
+  return <SheetFrame footer={foot} isCovered={hasSheetAbove || hasQuestion} {...props} />;
 };

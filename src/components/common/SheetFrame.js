@@ -9,7 +9,7 @@ import { Heading } from './Text';
 
 const DIALOG_WIDTH = 540;
 
-export const SheetFrame = ({ title, onClose, footer, children }) => {
+export const SheetFrame = ({ title, onClose, footer, isCovered, children }) => {
   const styles = useStyles();
   const { wide, width } = useLayout();
   const insets = useSafeAreaInsets();
@@ -19,6 +19,7 @@ export const SheetFrame = ({ title, onClose, footer, children }) => {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >

@@ -3,7 +3,6 @@ import File01Icon from '@hugeicons/core-free-icons/File01Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Refusal } from '../../domain/refusal.js';
 import { countOf } from '../../domain/text.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRosterImport } from '../../hooks/useRosterImport';
@@ -12,6 +11,7 @@ import { HAS_MOUSE } from '../../service/pointer';
 import { openEvent } from '../../store/events';
 import { useLibrary } from '../../store/library';
 import { Button } from '../common/Button';
+import { FieldError } from '../common/Field';
 import { Grid } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Options } from '../common/Options';
@@ -39,24 +39,23 @@ export const RosterImport = ({ roster, noun, onAdd }) => {
     setSource({ name, players });
   });
 
+  const invalidRow = selected.find(({ invalid }) => invalid);
   const [addSelected, isAdding] = useTask(async () => {
-    const invalidRow = selected.find(({ invalid }) => invalid);
-    if (invalidRow)
-      throw new Refusal(
-        `Line ${invalidRow.index + 1} needs mending or unticking. ${Object.values(invalidRow.errors)[0]}`,
-      );
     if (await onAdd(selected.map(({ player }) => player))) leaveUnguarded(navigation.goBack);
   });
 
   const footer = (
-    <ButtonBar>
-      <Button
-        label={`Add ${selected.length > 0 ? countOf(selected.length, noun) : `${noun}s`}`}
-        disabled={selected.length === 0}
-        busy={isAdding}
-        onPress={addSelected}
-      />
-    </ButtonBar>
+    <>
+      <FieldError error={invalidRow && 'Mend or untick the lines marked in red.'} />
+      <ButtonBar>
+        <Button
+          label={`Add ${selected.length > 0 ? countOf(selected.length, noun) : `${noun}s`}`}
+          disabled={selected.length === 0 || Boolean(invalidRow)}
+          busy={isAdding}
+          onPress={addSelected}
+        />
+      </ButtonBar>
+    </>
   );
 
   return (

@@ -13,21 +13,39 @@ import { Text } from '../common/Text';
 import { lookOf } from '../event/sections';
 import { PlanComparison } from './PlanComparison';
 
-export const RoundMenu = ({ event, round }) => {
+export const RoundMenu = ({ event, round, onClose }) => {
   const [isReplanning, setReplanning] = useState(false);
-  if (event.state === 'finished') return null;
   const { number } = round;
   const nextRound = nextPendingRound(event);
-  const canSeatNext = round.state === 'inPlay' && nextRound?.number === number + 1;
+  const canSeatNext = isOpen(round) && nextRound?.number === number + 1;
+
+  async function runAndClose(action) {
+    if (await action(event.id, number)) onClose();
+  }
+
+  if (isReplanning) {
+    return (
+      <Sheet title="Replan remaining rounds" onClose={onClose}>
+        <Text>Seated rounds stay as they are.</Text>
+        <PlanComparison
+          event={event}
+          rotation={event.rotation}
+          titles={['As it stands', 'Replanned']}
+          adoptLabel="Use the new plan"
+          onAdopted={onClose}
+        />
+      </Sheet>
+    );
+  }
   return (
-    <>
+    <Sheet title={`Round ${number}`} onClose={onClose}>
       <ListGroup>
         {isOpen(round) && (
           <ListRow
             icon={Tick02Icon}
             color="green"
             title={`Close round ${number}`}
-            onPress={() => closeRound(event.id, number)}
+            onPress={() => runAndClose(closeRound)}
           />
         )}
         {canSeatNext && (
@@ -35,7 +53,7 @@ export const RoundMenu = ({ event, round }) => {
             {...lookOf('Rounds')}
             title={`Seat round ${number + 1} now`}
             detail="This round’s cards can still be entered"
-            onPress={() => seatNextRound(event.id)}
+            onPress={() => runAndClose(seatNextRound)}
           />
         )}
         {round.state === 'closed' && (
@@ -43,7 +61,7 @@ export const RoundMenu = ({ event, round }) => {
             icon={SquareUnlock02Icon}
             color="orange"
             title={`Reopen round ${number}`}
-            onPress={() => reopenRound(event.id, number)}
+            onPress={() => runAndClose(reopenRound)}
           />
         )}
         {canUnseat(event, round) && (
@@ -51,7 +69,7 @@ export const RoundMenu = ({ event, round }) => {
             icon={ArrowTurnBackwardIcon}
             color="amber"
             title={`Unseat round ${number}`}
-            onPress={() => unseat(event.id, number)}
+            onPress={() => runAndClose(unseat)}
           />
         )}
         {nextRound && (
@@ -59,22 +77,11 @@ export const RoundMenu = ({ event, round }) => {
             icon={ShuffleIcon}
             color="purple"
             title="Replan remaining rounds"
+            detail="Compare with a fresh plan first"
             onPress={() => setReplanning(true)}
           />
         )}
       </ListGroup>
-      {isReplanning && (
-        <Sheet title="Replan remaining rounds" onClose={() => setReplanning(false)}>
-          <Text>Seated rounds stay as they are.</Text>
-          <PlanComparison
-            event={event}
-            rotation={event.rotation}
-            titles={['As it stands', 'Replanned']}
-            adoptLabel="Use the new plan"
-            onAdopted={() => setReplanning(false)}
-          />
-        </Sheet>
-      )}
-    </>
+    </Sheet>
   );
 };

@@ -18,16 +18,7 @@ function getSeatGroups(round) {
 }
 
 /** The round's tables, filtered by `query`, with drag-to-swap. */
-export const TableGrid = ({
-  event,
-  round,
-  query,
-  selectedSeat,
-  header,
-  footer,
-  onSwap,
-  ...handlers
-}) => {
+export const TableGrid = ({ event, round, query, selectedSeat, header, onSwap, ...handlers }) => {
   const [drag] = useState(createSeatDrag);
   const isDragging = useStore(drag.store, ({ source }) => source !== null);
   const groups = useMemo(() => getSeatGroups(round), [round]);
@@ -52,7 +43,7 @@ export const TableGrid = ({
           />
         )}
         header={header}
-        footer={footer}
+
         ListEmptyComponent={<NoMatches query={query} />}
       />
     </SeatDragArea>

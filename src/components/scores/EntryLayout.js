@@ -30,7 +30,7 @@ export const EntryLayout = ({ header, summary, keypad, button, extras, children 
           {children}
           {HAS_MOUSE && <Rule />}
           <Row wrap style={!HAS_MOUSE && styles.summary}>
-            <Row wrap style={styles.summaryText}>
+            <Row wrap spread={!HAS_MOUSE} style={styles.summaryText}>
               {summary}
             </Row>
             {HAS_MOUSE && button}
@@ -53,6 +53,7 @@ const useStyles = themedStyles((theme) => ({
   content: { gap: space.md, paddingBottom: space.md },
   card: { gap: space.sm },
   summary: {
+    alignContent: 'center',
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 14,
     borderRadius: radius.control,

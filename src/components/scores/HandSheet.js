@@ -22,7 +22,7 @@ import { FoldedSection } from '../common/Section';
 import { Stepper } from '../common/Stepper';
 import { Text } from '../common/Text';
 
-const COMMON_VALUES = [25, 30, 35, 40, 45, 50, 60, 75];
+const COMMON_VALUES = [25, 30, 35, 40, 45, 50, 55, 60, 75];
 const OTHER_VALUE = 'other';
 const SELF_PICK = 'selfPick';
 const VALUE_OPTIONS = [

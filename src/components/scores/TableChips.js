@@ -49,7 +49,7 @@ export const TableChips = ({ round, selectedTable, maxCount = Infinity, onSelect
 const useStyles = themedStyles((theme) => ({
   chips: { gap: 6 },
   chip: {
-    minWidth: 52,
+    minWidth: 47,
     minHeight: 50,
     paddingHorizontal: 6,
     alignItems: 'center',

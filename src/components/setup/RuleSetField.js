@@ -1,11 +1,11 @@
+import PencilEdit01Icon from '@hugeicons/core-free-icons/PencilEdit01Icon';
 import { useState } from 'react';
-import { getRuleNumberError } from '../../domain/event/editSettings.js';
-import { DEFAULT_RULES, LARGEST_RULE_NUMBER, RULE_SET_NAMES } from '../../domain/scoring/rules.js';
-import { countOf } from '../../domain/text.js';
-import { Grid, Stack } from '../common/Layout';
+import { DEFAULT_RULES, RULE_SET_NAMES } from '../../domain/scoring/rules.js';
+import { Button } from '../common/Button';
+import { FieldError } from '../common/Field';
+import { Stack } from '../common/Layout';
 import { Options } from '../common/Options';
-import { FoldedSection } from '../common/Section';
-import { Stepper } from '../common/Stepper';
+import { RuleEditorSheet } from './RuleEditorSheet';
 import { WorkedExample } from './WorkedExample';
 
 const SYSTEM_OPTIONS = [
@@ -21,43 +21,15 @@ const SYSTEM_OPTIONS = [
   },
 ];
 
-const RULE_FIELDS = {
-  throwerTimes: { label: 'Thrower pays, × card value', step: 1 },
-  othersTimes: { label: 'Others pay, × card value', step: 1 },
-  selfPickTimes: { label: 'Self-pick, × card value', step: 1 },
-  jokerlessTimes: { label: 'Jokerless, × card value', step: 1 },
-  selfPickBonus: { label: 'Self-pick bonus' },
-  jokerlessBonus: { label: 'Jokerless bonus' },
-  wallGame: { label: 'Wall game, each player' },
-  unfinished: { label: 'Unfinished, each player' },
-};
-
-const RuleNumber = ({ step = 5, value, ...props }) => (
-  <Stepper
-    min={0}
-    max={LARGEST_RULE_NUMBER}
-    step={step}
-    value={value}
-    error={getRuleNumberError(value)}
-    {...props}
-  />
-);
-
 /** Rule set picker and editor. Edits to one rule set are kept while the other is selected. */
-export const RuleSetField = ({ rules, hasError, onChange }) => {
+export const RuleSetField = ({ rules, error, onChange }) => {
+  const [isEditing, setEditing] = useState(false);
   const [rulesBySystem, setRulesBySystem] = useState(DEFAULT_RULES);
 
   function selectSystem(system) {
     const updated = { ...rulesBySystem, [rules.system]: rules };
     setRulesBySystem(updated);
     onChange(updated[system]);
-  }
-
-  function setThrowerPenalty(exposureCount, penalty) {
-    const throwerByExposures = rules.throwerByExposures.map((value, index) =>
-      index === exposureCount ? penalty : value,
-    );
-    onChange({ ...rules, throwerByExposures });
   }
 
   return (
@@ -70,32 +42,17 @@ export const RuleSetField = ({ rules, hasError, onChange }) => {
         onChange={selectSystem}
       />
       <WorkedExample rules={rules} />
-      <FoldedSection
-        title="Edit the rules"
-        detail="Match your own rule sheet"
-        forcedOpen={hasError}
-      >
-        <Grid minWidth={300} most={2} gap="lg">
-          {Object.entries(RULE_FIELDS)
-            .filter(([field]) => field in rules)
-            .map(([field, props]) => (
-              <RuleNumber
-                key={field}
-                {...props}
-                value={rules[field]}
-                onChange={(value) => onChange({ ...rules, [field]: value })}
-              />
-            ))}
-          {rules.throwerByExposures.map((penalty, exposureCount) => (
-            <RuleNumber
-              key={exposureCount}
-              label={`Thrower penalty, ${countOf(exposureCount, 'exposure')}`}
-              value={penalty}
-              onChange={(value) => setThrowerPenalty(exposureCount, value)}
-            />
-          ))}
-        </Grid>
-      </FoldedSection>
+      <FieldError error={error} />
+      <Button
+        variant="outline"
+        small
+        icon={PencilEdit01Icon}
+        label="Edit the rules"
+        onPress={() => setEditing(true)}
+      />
+      {isEditing && (
+        <RuleEditorSheet rules={rules} onChange={onChange} onClose={() => setEditing(false)} />
+      )}
     </Stack>
   );
 };

@@ -21,6 +21,7 @@ export const EventTable = ({ event, query, brief }) => {
   return (
     <RankTable
       brief={brief}
+      hasDecimals={event.missedCredit === 'average'}
       rows={rows}
       columns={rounds.map(({ number }) => `R${number}`)}
       figures={['Total']}

@@ -9,10 +9,7 @@ export const RankRow = ({ row, name, detail, cells, figures, shape, onPress }) =
   const styles = useStyles();
   const figureWidth =
     shape.scale > 1.3 && shape.underName ? styles.tight : { minWidth: shape.figure };
-  const getFigureVariant = (text, index) => {
-    if (index < figures.length - 1) return 'strong';
-    return text.length > 5 ? 'stamp' : 'heading';
-  };
+  const getFigureVariant = (index) => (index < figures.length - 1 ? 'strong' : 'heading');
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Row gap="none">
@@ -32,12 +29,7 @@ export const RankRow = ({ row, name, detail, cells, figures, shape, onPress }) =
             </Text>
           ))}
         {figures.map((text, index) => (
-          <Text
-            key={index}
-            variant={getFigureVariant(text, index)}
-            align="right"
-            style={figureWidth}
-          >
+          <Text key={index} variant={getFigureVariant(index)} align="right" style={figureWidth}>
             {text}
           </Text>
         ))}

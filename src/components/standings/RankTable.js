@@ -13,11 +13,11 @@ const WIDTHS = { rank: 46, name: 140, figure: 62 };
 const MAX_WRAPPED_COLUMNS = 12;
 
 /** Computes the visible column count. If too few fit, the cells wrap below the name. */
-function useColumnLayout({ columns, figures, cellWidth, brief }) {
+function useColumnLayout({ columns, figures, cellWidth, hasDecimals, brief }) {
   const scale = useTextScale();
   const width = useContentWidth() / scale;
   const isWide = width > 560;
-  const figure = WIDTHS.figure + (isWide ? 16 : 0);
+  const figure = WIDTHS.figure + (isWide ? 16 : 0) + (hasDecimals ? 14 : 0);
   const availableWidth =
     width - WIDTHS.rank - WIDTHS.name - (isWide ? 50 : 0) - figure * figures.length;
   const fittingCount = Math.max(0, Math.floor(availableWidth / cellWidth));
@@ -40,12 +40,13 @@ export const RankTable = ({
   onOpen,
   legend = [],
   cellWidth = 44,
+  hasDecimals,
   brief,
   header,
   empty,
 }) => {
   const styles = useStyles();
-  const shape = useColumnLayout({ columns, figures, cellWidth, brief });
+  const shape = useColumnLayout({ columns, figures, cellWidth, hasDecimals, brief });
   const [pageOffset, setPageOffset] = useState(0);
   const startIndex = Math.max(0, columns.length - shape.count * (pageOffset + 1));
   const visibleColumns = columns.slice(startIndex, startIndex + shape.count);

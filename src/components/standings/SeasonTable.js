@@ -28,6 +28,7 @@ export const SeasonTable = ({ standing: { season, held, rows, error }, query }) 
   const figures = season.rankBy === 'total' ? ['average', 'total'] : ['total', 'average'];
   return (
     <RankTable
+      hasDecimals
       rows={findPlayers(rows, query)}
       columns={held.map((_session, index) => `S${index + 1}`)}
       figures={figures.map((figure) => HEADINGS[figure])}

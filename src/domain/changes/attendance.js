@@ -100,7 +100,7 @@ export function seatNow(event, playerId, history) {
 
   const joined = withPlayer(event, playerId, { joinedRound: round.number });
   const place = bestEmptyChair(event, round, playerId);
-  if (place) return withPlacements(joined, round.number, [[playerId, place]]);
-  const repaired = repairRounds(joined, { history });
+  const seated = place ? withPlacements(joined, round.number, [[playerId, place]]) : joined;
+  const repaired = repairRounds(seated, { history });
   return placeOf(roundOf(repaired, round.number), playerId)?.table ? repaired : event;
 }

@@ -21,7 +21,9 @@ export function playersDueIn(event, round) {
   const isDue = ({ id, status, joinedRound, leftRound }) =>
     standingIn.has(id) ||
     (status === 'active' && joinedRound <= round.number) ||
-    (status === 'withdrawn' && round.number < leftRound && placeOf(round, id));
+    (status === 'withdrawn' &&
+      round.number < leftRound &&
+      (joinedRound <= round.number || placeOf(round, id)));
   return event.players.filter((player) => isDue(player) && !replaced.has(player.id));
 }
 

@@ -3,7 +3,6 @@ import { currentRound } from '../event/rounds.js';
 import { requireEnoughPlayers } from '../seating/layout.js';
 import { planRounds } from '../seating/plan.js';
 import { firstUnseated, playersDueIn, roundsFrom } from './lineup.js';
-import { handOver } from './placements.js';
 import { repairRounds } from './repair.js';
 
 const hasSeats = ({ seats }) => seats.length > 0;
@@ -35,17 +34,13 @@ async function planEmptyRounds(event, options) {
     round.state === 'pending' && hasSeats(round) ? { ...round, state: 'seated' } : round,
   );
   const { rounds } = await planRounds({ ...event, rounds: locked }, options);
-  let planned = {
+  const planned = {
     ...event,
     rounds: event.rounds.map((round, index) =>
       kept(round) ? round : { ...round, seats: rounds[index].seats, repairs: [] },
     ),
   };
-  for (const { number, substitutes } of pendingRounds(event)) {
-    for (const { playerId, substituteId } of substitutes) {
-      planned = handOver(planned, number, playerId, substituteId);
-    }
-  }
+
   return repairRounds(planned, { from: firstUnseated(event), history: options?.history });
 }
 

@@ -1,5 +1,5 @@
 // Seating a round tells the room where to sit. Unseating takes that back.
-import { currentRound, roundOf, withRound } from '../event/rounds.js';
+import { beginPlay, currentRound, roundOf, withRound } from '../event/rounds.js';
 import { Refusal } from '../refusal.js';
 import { firstUnseated, requireUnfinished } from './lineup.js';
 import { completePlan, dropPlan, planStands } from './plan.js';
@@ -34,8 +34,10 @@ export function unseatRound(event, number) {
     throw new Refusal('Only the latest round can be unseated, and only while it has no scores.');
   }
   const players = event.players.map((player) => rewind(player, round));
+  // The previous round was treated as played while this one was seated, so its seats stay locked.
+  const locked = number > 1 ? beginPlay(event, number - 1) : event;
   const unseated = withRound(
-    { ...event, players, state: number > 1 ? 'running' : 'draft' },
+    { ...locked, players, state: number > 1 ? 'running' : 'draft' },
     number,
     {
       state: 'pending',

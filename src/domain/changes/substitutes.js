@@ -83,7 +83,11 @@ export function cancelSubstitute(event, playerId, number) {
     (each) => each.playerId !== playerId,
   );
   const back = handOver(event, number, cover.substituteId, playerId);
-  return repairRounds(withRound(back, number, { substitutes }));
+  const { leftRound } = requirePlayer(event, cover.substituteId);
+  const released = withPlayer(back, cover.substituteId, {
+    leftRound: leftRound === number + 1 ? number : leftRound,
+  });
+  return repairRounds(withRound(released, number, { substitutes }));
 }
 
 /** Whether someone's last part in the event was standing in for one round. */

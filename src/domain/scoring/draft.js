@@ -6,7 +6,7 @@ import { hasHands } from './card.js';
 import { readCount, readPoints } from './checks.js';
 import { scoresAt } from './entry.js';
 
-const MAX_DIGITS = { points: 5, mahjonggs: 2 };
+const MAX_DIGITS = { points: 5, mahjonggs: 2, number: 6 };
 const MINUS_PREFIX = /^[-−–]/;
 
 export const EMPTY_INPUT = { points: '', mahjonggs: '' };
@@ -27,18 +27,15 @@ export const isSameScore = (first, second) =>
 
 export const isNegativeInput = (text) => MINUS_PREFIX.test(text);
 
-/**
- * Applies a keypad `key` (a digit, 'sign', 'delete' or 'blank') to `text`. With `replace`, a digit
- * overwrites the existing text, as typing does in a newly focused field.
- */
-export function applyKey(text, key, { field, replace }) {
+/** Applies a keypad `key` (a digit, 'sign', 'delete' or 'blank') to the `text` of a `field` type. */
+export function applyKey(text, key, field) {
   if (key === 'blank') return '';
   if (key === 'delete') return text.slice(0, -1);
   if (key === 'sign') {
     if (field !== 'points') return text;
     return isNegativeInput(text) ? text.slice(1) : `−${text}`;
   }
-  const appended = replace ? key : `${text}${key}`.replace(/^(−?)0(?=\d)/, '$1');
+  const appended = `${text}${key}`.replace(/^(−?)0(?=\d)/, '$1');
   return appended.replace(MINUS_PREFIX, '').length > MAX_DIGITS[field] ? text : appended;
 }
 

@@ -1,5 +1,5 @@
 // Plans the seats of every round that hasn't been seated yet. See docs/seating-engine.md.
-import { activePlayers } from '../event/players.js';
+import { playersDueIn } from '../changes/lineup.js';
 import { withRound } from '../event/rounds.js';
 import { seededRandom } from '../random.js';
 import { planFixed } from './fixed/planFixed.js';
@@ -23,8 +23,9 @@ function* lineUp(event, history) {
   }
   const lineups = [];
   let soFar = event;
-  for (const { number } of event.rounds.filter(({ state }) => state === 'pending')) {
-    const players = activePlayers(event).filter(({ joinedRound }) => joinedRound <= number);
+  for (const round of event.rounds.filter(({ state }) => state === 'pending')) {
+    const { number } = round;
+    const players = playersDueIn(event, round);
     requireEnoughPlayers(players.length);
     const { tableSizes, sitOutCount } = roomLayout(players.length, event.oddMode);
     const queue = sitOutCount > 0 ? sitOutOrder(soFar, number, players, history) : players;
@@ -54,16 +55,16 @@ function stretchesOf(event, lineups) {
   return stretches;
 }
 
-/** The chairs that each table has in every round. People only join, so round one has fewest tables. */
-const lastingTableSizes = (lineups) =>
+/** Each table's minimum size over all `lineups`. A table absent from any round has size 0. */
+const getMinTableSizes = (lineups) =>
   lineups[0].tableSizes.map((_, index) =>
-    Math.min(...lineups.map(({ tableSizes }) => tableSizes[index])),
+    Math.min(...lineups.map(({ tableSizes }) => tableSizes[index] ?? 0)),
   );
 
 function* plan(event, { seed, history, budget }) {
   const lineups = yield* lineUp(event, history);
   if (lineups.length === 0) return event;
-  const homes = homeTables(event, lastingTableSizes(lineups));
+  const homes = homeTables(event, getMinTableSizes(lineups));
   const context = { homes, history, budget, random: seededRandom(seed) };
   let planned = event;
   for (const stretch of stretchesOf(event, lineups)) {

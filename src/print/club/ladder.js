@@ -1,6 +1,5 @@
 import { formatDay } from '../../domain/dates.js';
-import { signed } from '../../domain/standings/explain.js';
-import { countOf } from '../../domain/text.js';
+import { countOf, signed } from '../../domain/text.js';
 import { figureColumn, nameColumn, rankColumn } from '../layout/columns.js';
 import { listPages } from '../layout/pages.js';
 import { dotted } from '../layout/parts.js';

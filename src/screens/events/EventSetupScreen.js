@@ -1,12 +1,12 @@
-import { Button } from '../../components/common/Button';
 import { DateField } from '../../components/common/DateField';
 import { Grid } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
-import { ButtonBar, Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
 import { TextField } from '../../components/common/TextField';
 import { SeasonField } from '../../components/setup/SeasonField';
 import { SettingOptions } from '../../components/setup/SettingOptions';
 import { SettingsFields } from '../../components/setup/SettingsFields';
+import { SetupFooter } from '../../components/setup/SetupFooter';
 import { dayOf } from '../../domain/dates.js';
 import { settingsOf } from '../../domain/event/create.js';
 import { getSettingsErrors } from '../../domain/event/editSettings.js';
@@ -43,15 +43,7 @@ export const EventSetupScreen = ({ event, navigation }) => {
     onSaved: (eventId) =>
       event ? navigation.goBack() : navigation.replace('Overview', { eventId }),
   });
-  const footer = (
-    <ButtonBar>
-      <Button
-        label={event ? 'Save' : 'Create event'}
-        busy={form.isSaving}
-        onPress={form.submitForm}
-      />
-    </ButtonBar>
-  );
+  const footer = <SetupFooter form={form} label={event ? 'Save' : 'Create event'} />;
   return (
     <Screen title="Event Setup" width="narrow" footer={footer}>
       {event?.state === 'running' && (

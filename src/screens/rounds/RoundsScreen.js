@@ -1,3 +1,4 @@
+import MoreHorizontalCircle01Icon from '@hugeicons/core-free-icons/MoreHorizontalCircle01Icon';
 import PrinterIcon from '@hugeicons/core-free-icons/PrinterIcon';
 import { useState } from 'react';
 import { Button } from '../../components/common/Button';
@@ -36,6 +37,7 @@ function getSwapPrompt(event, seat) {
 export const RoundsScreen = ({ event, route, navigation }) => {
   const go = useEventNavigation(event.id);
   const [query, setQuery] = useState(null);
+  const [isMenuOpen, setMenuOpen] = useState(false);
   const [openSeat, setOpenSeat] = useState(null);
   // Null outside swap mode. In swap mode, `seat` is the first of the two selected seats.
   const [swapState, setSwapState] = useState(null);
@@ -79,6 +81,12 @@ export const RoundsScreen = ({ event, route, navigation }) => {
       label: 'Print seating chart',
       onPress: () => printDocument(event.id, 'seatingChart', { round: round.number }),
     },
+    hasSeats &&
+      event.state !== 'finished' && {
+        icon: MoreHorizontalCircle01Icon,
+        label: 'More',
+        onPress: () => setMenuOpen(true),
+      },
   ];
   const toolbar = (
     <>
@@ -123,7 +131,7 @@ export const RoundsScreen = ({ event, route, navigation }) => {
               </>
             )
           }
-          footer={!query && <RoundMenu event={event} round={round} />}
+
           onSwap={swapSeats}
           onPressSeat={handleSeatPress}
           onPressTable={openScores}
@@ -131,6 +139,7 @@ export const RoundsScreen = ({ event, route, navigation }) => {
       ) : (
         <UnplannedRound event={event} />
       )}
+      {isMenuOpen && <RoundMenu event={event} round={round} onClose={() => setMenuOpen(false)} />}
       {openSeat && (
         <PlayerSheet event={event} playerId={openSeat.playerId} onClose={() => setOpenSeat(null)}>
           <ButtonBar>

@@ -35,7 +35,7 @@ const MIN_TOOLBAR_HEIGHT = 600;
 const ENTRY_BY_MODE = { totals: TotalsEntry, hands: HandsEntry, players: PlayerEntry };
 const MODE_OPTIONS = [
   { value: 'totals', label: 'Totals' },
-  { value: 'hands', label: 'Hand by hand' },
+  { value: 'hands', label: 'By hand' },
   { value: 'players', label: 'By player' },
 ];
 
@@ -128,7 +128,7 @@ const ScoreDesk = ({ event, params, navigation }) => {
       )}
       <Options
         name="Way of entering scores"
-        minWidth={100}
+        minWidth={88}
         options={MODE_OPTIONS}
         value={mode}
         onChange={(selected) => navigation.setParams({ mode: selected })}

@@ -1,4 +1,5 @@
 import Download04Icon from '@hugeicons/core-free-icons/Download04Icon';
+import MoreHorizontalCircle01Icon from '@hugeicons/core-free-icons/MoreHorizontalCircle01Icon';
 import PencilEdit01Icon from '@hugeicons/core-free-icons/PencilEdit01Icon';
 import PlusSignIcon from '@hugeicons/core-free-icons/PlusSignIcon';
 import PrinterIcon from '@hugeicons/core-free-icons/PrinterIcon';
@@ -9,6 +10,7 @@ import { ButtonBar, Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/TextField';
 import { AddPlayerSheet } from '../../components/roster/AddPlayerSheet';
 import { SeasonMembers } from '../../components/seasons/SeasonMembers';
+import { SeasonMenu } from '../../components/seasons/SeasonMenu';
 import { SeasonSessions } from '../../components/seasons/SeasonSessions';
 import { SeasonTable } from '../../components/standings/SeasonTable';
 import { useMemberRoster, useSeason } from '../../hooks/useSeason';
@@ -29,6 +31,7 @@ export const SeasonScreen = ({ season, route, navigation }) => {
   const roster = useMemberRoster(season);
   const [query, setQuery] = useState('');
   const [isAddingMember, setAddingMember] = useState(false);
+  const [isMenuOpen, setMenuOpen] = useState(false);
   const tab = TAB_OPTIONS.find(({ value }) => value === route.params.tab)?.value ?? 'sessions';
   const { events, clubPlayers, held } = standing;
   const hasMembers = season.memberIds.length > 0;
@@ -57,11 +60,14 @@ export const SeasonScreen = ({ season, route, navigation }) => {
       onPress: () => printSeason(season, events, clubPlayers, 'standings'),
     },
   ];
-  const setupAction = {
-    icon: PencilEdit01Icon,
-    label: 'Season Setup',
-    onPress: () => navigation.navigate('SeasonSetup', { seasonId }),
-  };
+  const seasonActions = [
+    {
+      icon: PencilEdit01Icon,
+      label: 'Season Setup',
+      onPress: () => navigation.navigate('SeasonSetup', { seasonId }),
+    },
+    { icon: MoreHorizontalCircle01Icon, label: 'More', onPress: () => setMenuOpen(true) },
+  ];
   const toolbar = (
     <>
       <Options
@@ -79,7 +85,15 @@ export const SeasonScreen = ({ season, route, navigation }) => {
       )}
     </>
   );
-  const footer = !season.ended && tab !== 'standings' && (
+  const endedFooter = held?.length > 0 && (
+    <ButtonBar>
+      <Button
+        label="Print certificates"
+        onPress={() => printSeason(season, events, clubPlayers, 'certificates')}
+      />
+    </ButtonBar>
+  );
+  const footer = tab !== 'standings' && (
     <ButtonBar>
       {tab === 'sessions' && (
         <Button
@@ -101,10 +115,11 @@ export const SeasonScreen = ({ season, route, navigation }) => {
     <Screen
       title={season.name}
       scroll={false}
-      actions={tab === 'standings' && held?.length > 0 ? standingsActions : [setupAction]}
+      actions={tab === 'standings' && held?.length > 0 ? standingsActions : seasonActions}
       toolbar={toolbar}
-      footer={footer}
+      footer={season.ended ? endedFooter : footer}
     >
+      {isMenuOpen && <SeasonMenu season={season} onClose={() => setMenuOpen(false)} />}
       {tab === 'sessions' && <SeasonSessions standing={standing} />}
       {tab === 'standings' && <SeasonTable standing={standing} query={query} />}
       {tab === 'members' && <SeasonMembers standing={standing} query={query} />}

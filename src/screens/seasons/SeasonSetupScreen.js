@@ -1,11 +1,11 @@
-import { Button } from '../../components/common/Button';
 import { Options } from '../../components/common/Options';
-import { ButtonBar, Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
 import { Stepper } from '../../components/common/Stepper';
 import { Heading } from '../../components/common/Text';
 import { TextField } from '../../components/common/TextField';
 import { SettingOptions } from '../../components/setup/SettingOptions';
 import { SettingsFields } from '../../components/setup/SettingsFields';
+import { SetupFooter } from '../../components/setup/SetupFooter';
 import { getSettingsErrors } from '../../domain/event/editSettings.js';
 import { fieldErrors } from '../../domain/fieldErrors.js';
 import { LIMITS } from '../../domain/limits.js';
@@ -42,15 +42,7 @@ export const SeasonSetupScreen = ({ route, navigation }) => {
       seasonId ? navigation.goBack() : navigation.replace('Season', { seasonId: savedId }),
   });
   const { rankBy, minAttendance } = form.values;
-  const footer = (
-    <ButtonBar>
-      <Button
-        label={seasonId ? 'Save' : 'Create season'}
-        busy={form.isSaving}
-        onPress={form.submitForm}
-      />
-    </ButtonBar>
-  );
+  const footer = <SetupFooter form={form} label={seasonId ? 'Save' : 'Create season'} />;
   return (
     <Screen title="Season Setup" width="narrow" footer={footer}>
       <TextField

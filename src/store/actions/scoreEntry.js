@@ -4,13 +4,13 @@ import { cardOf } from '../../domain/event/tables.js';
 import { hasHands } from '../../domain/scoring/card.js';
 import { scoreWarnings } from '../../domain/scoring/checks.js';
 import { describeOverwrites } from '../../domain/scoring/draft.js';
-import { savePlayerScore, scoresWithPlayer } from '../../domain/scoring/entry.js';
+import { scoresWithPlayer } from '../../domain/scoring/entry.js';
 import { DEFAULT_RULES } from '../../domain/scoring/rules.js';
 import { currentEvent } from '../events';
 import { ask, confirm } from '../notices';
 import { updateEventSettings } from './events';
 import { reported } from './reported';
-import { saveTableHands, saveTableTotals } from './scores';
+import { savePlayerScore, saveTableHands, saveTableTotals } from './scores';
 
 const switchToTournamentPoints = (eventId) =>
   updateEventSettings(eventId, { ...currentEvent(eventId), rules: DEFAULT_RULES.points });

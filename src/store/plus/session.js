@@ -1,6 +1,6 @@
 // Authentication actions. None of them modifies local events.
 import { countOf } from '../../domain/text.js';
-import { reported } from '../actions/reported';
+import { notifyOnceSaved, reported } from '../actions/reported';
 import { getLinkedEventIds, getStoredLink, removeLink, useLinks } from '../live/links';
 import { confirm, notify } from '../notices';
 import { requireLeading } from '../saving';
@@ -15,7 +15,7 @@ const createSignInAction = (method) => async (credentials) => {
   const user = await api[method](credentials);
   const entitlement = await api.call('readEntitlement').catch(() => null);
   useAccount.change({ ...SIGNED_OUT, user, entitlement });
-  notify(`Signed in as ${user.email}`);
+  notifyOnceSaved(`Signed in as ${user.email}`);
   // Best effort: the Ladder screen fetches again and reports any failure.
   refreshLadder().catch(() => {});
 };

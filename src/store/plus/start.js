@@ -1,9 +1,11 @@
 // Keeps a signed-in device in touch with the server. For anyone else it loads and sends nothing.
 import { onConnected } from '../../service/connection';
+import { onEventChanged } from '../changeEvent';
 import { notify } from '../notices';
 import { useSaving } from '../saving';
 import { keepFor, refreshEntitlement, sendingUid, SIGNED_OUT, useAccount } from './account';
 import { plusApi } from './api';
+import { backUpIfRoundClosed } from './cloudBackups';
 import { sendWaiting } from './outbox';
 
 const CHECK_MS = 30_000;
@@ -56,6 +58,7 @@ export function startPlus() {
     stop = uid ? keepInTouch(uid) : null;
   };
 
+  onEventChanged(backUpIfRoundClosed);
   useAccount.subscribe(followAccount);
   useSaving.subscribe(followAccount);
   followAccount();

@@ -155,7 +155,7 @@ function expectFairSitOuts(event) {
   }
 }
 
-const PROPERTY_OPTIONS = { seed: 2027, endOnFailure: true, numRuns: 80 };
+const PROPERTY_OPTIONS = { seed: 2027, endOnFailure: true, numRuns: 120 };
 
 test('any day keeps everyone placed once, tables legal, and played rounds and scores unchanged', () =>
   fc.assert(

@@ -1,6 +1,6 @@
 // Steps for browser tests that use the Firebase emulators.
 import { freshAccount } from '../../support/accounts.js';
-import { button, field, keepToLoopback, seedDevice, sheet, text, visit } from './app.js';
+import { field, keepToLoopback, seedDevice, sheet, text, visit } from './app.js';
 import { clickButton, openTab } from './steps.js';
 
 /** Refused and offline requests are logged by the browser itself. */
@@ -12,7 +12,7 @@ export async function signInAs(page, { email, password }) {
   await field(page, 'Email').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await clickButton(sheet(page), 'Sign in');
-  await button(page, 'Sign out').waitFor({ timeout: 60_000 });
+  await text(page, `Signed in as ${email}`).waitFor({ timeout: 60_000 });
 }
 
 /** Seeds `contents`, opens the app and signs in to a new paid account, which is returned. */
@@ -34,8 +34,11 @@ export async function enableLink(page, event) {
 }
 
 /** A page in a separate browser context, with its own storage. */
-export async function openOtherDevice(page, viewport = { width: 390, height: 844 }) {
-  const context = await page.context().browser().newContext({ viewport });
+export async function openOtherDevice(page, options) {
+  const context = await page
+    .context()
+    .browser()
+    .newContext({ viewport: { width: 390, height: 844 }, ...options });
   await keepToLoopback(context);
   page.on('close', () => context.close());
   return context.newPage();

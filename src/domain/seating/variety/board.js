@@ -14,7 +14,7 @@ export const UNSEATED = -1;
 /** An empty board. `familiar`, if given, prices each pair's meeting for the season's sake. */
 export function createBoard(room, familiar = null) {
   const { size, stride, rounds, locked } = room;
-  const width = 4 * rounds.at(-1).tableSizes.length;
+  const width = 4 * Math.max(...rounds.map(({ tableSizes }) => tableSizes.length));
   const board = {
     room,
     width,

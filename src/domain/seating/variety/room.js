@@ -54,9 +54,12 @@ function* readLockedRounds(event, numberOf, stride) {
 }
 
 export function* describeRoom(event, lineups, homes) {
-  // People only ever join a plan, so its last round has them all.
-  const { playerIds, sitOuts } = lineups.at(-1);
-  const ids = [...playerIds, ...sitOuts.map(({ playerId }) => playerId)];
+  // Substitutes make lineups differ between rounds, so the room is the union of all of them.
+  const getLineupIds = ({ playerIds, sitOuts }) => [
+    ...playerIds,
+    ...sitOuts.map(({ playerId }) => playerId),
+  ];
+  const ids = [...new Set([...lineups].reverse().flatMap(getLineupIds))];
   const numberOf = new Map(ids.map((id, player) => [id, player]));
   const stride = ids.length + 1;
   const locked = yield* readLockedRounds(event, numberOf, stride);

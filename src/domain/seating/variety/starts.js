@@ -106,7 +106,7 @@ function* followSitOutDesign(room, designRounds, { random }) {
 /** The starts worth trying in this room, likeliest first. Each is a generator of `options`. */
 export function startsFor(room) {
   const { rounds, locked } = room;
-  const tableCount = rounds.at(-1).tableSizes.length;
+  const tableCount = Math.max(...rounds.map(({ tableSizes }) => tableSizes.length));
   const hasRoundsLeft = (design) => design?.rounds.length > locked.rounds.length;
   const design = designFor(tableCount);
   const larger = rounds.every(({ out }) => out.length === 3) ? designFor(tableCount + 1) : null;
