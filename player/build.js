@@ -40,7 +40,7 @@ export async function buildPlayerPage(outdir) {
     target: ['chrome90', 'safari15.4', 'firefox100'],
     jsx: 'automatic',
     jsxImportSource: 'preact',
-    loader: { '.js': 'jsx', '.svg': 'dataurl', '.ttf': 'file' },
+    loader: { '.js': 'jsx', '.svg': 'dataurl', '.woff2': 'file' },
     banner: { css: THEMES },
   });
   const built = (ending) => basename(Object.keys(metafile.outputs).find((n) => n.endsWith(ending)));

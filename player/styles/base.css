@@ -1,22 +1,3 @@
-@font-face {
-  font-family: 'Figtree Variable';
-  font-weight: 400;
-  font-display: swap;
-  src: url('@expo-google-fonts/figtree/400Regular/Figtree_400Regular.ttf');
-}
-@font-face {
-  font-family: 'Figtree Variable';
-  font-weight: 600;
-  font-display: swap;
-  src: url('@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf');
-}
-@font-face {
-  font-family: 'Figtree Variable';
-  font-weight: 800;
-  font-display: swap;
-  src: url('@expo-google-fonts/figtree/800ExtraBold/Figtree_800ExtraBold.ttf');
-}
-
 /* The colour variables come from src/theme/colors.js, by way of build.js. */
 * {
   box-sizing: border-box;

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { readRoster } from '../domain/files/roster.js';
 import { rosterSheets } from '../domain/files/roster/file.js';
 import { entriesFrom, reviewEntries } from '../domain/files/roster/review.js';
@@ -26,7 +26,11 @@ export function useRosterImport(roster) {
   const [source, setSource] = useState(EMPTY_SOURCE);
   // Keyed by parsed name and occurrence, so an edit survives changes to other lines of the text.
   const [edits, setEdits] = useState({});
-  const { entries, table, error } = useMemo(() => parseSource(source, roster), [source, roster]);
+  const parsedSource = useDeferredValue(source);
+  const { entries, table, error } = useMemo(
+    () => parseSource(parsedSource, roster),
+    [parsedSource, roster],
+  );
 
   const rows = useMemo(() => {
     const occurrences = new Map();
@@ -55,6 +59,7 @@ export function useRosterImport(roster) {
     error,
     openFile,
     isOpeningFile,
+    isParsing: parsedSource !== source,
     clearSource: () => setSource(EMPTY_SOURCE),
     editRow: ({ key }, fields) => setEdits({ ...edits, [key]: { ...edits[key], ...fields } }),
   };

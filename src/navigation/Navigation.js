@@ -7,19 +7,16 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { enableScreens } from 'react-native-screens';
 import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../theme';
 import { linking } from './linking';
 import { placedScreen } from './placedScreen';
 import { PUSHED, routeNamed, TABS } from './routes';
+import { ScreenActivity } from './ScreenActivity';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
-
-// Off by default on web, where it removes inactive tabs from the keyboard focus order.
-if (Platform.OS === 'web') enableScreens();
 
 export const navigationRef = createNavigationContainerRef();
 
@@ -32,6 +29,7 @@ const screensOf = (navigator, routes) =>
       key={route.name}
       name={route.name}
       component={placedScreen(route)}
+      layout={({ children }) => <ScreenActivity>{children}</ScreenActivity>}
       options={{ title: route.title, gestureEnabled: !route.fullScreen }}
     />
   ));
@@ -77,7 +75,13 @@ export const Navigation = () => {
 
   return (
     <View style={styles.window}>
-      {wide && entry && !entry.fullScreen && <SideRail navigation={navigationRef} route={route} />}
+      {wide && entry && !entry.fullScreen && (
+        <SideRail
+          navigation={navigationRef}
+          routeName={route.name}
+          eventId={route.params?.eventId}
+        />
+      )}
       <View style={styles.screens}>
         <NavigationContainer
           ref={navigationRef}

@@ -1,5 +1,6 @@
 import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon';
 import { StackActions } from '@react-navigation/native';
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, IconDisc } from '../components/common/Icon';
@@ -39,7 +40,7 @@ function entryFor(screen, names) {
   return above.sort((first, second) => second.path.length - first.path.length)[0]?.name;
 }
 
-export const SideRail = ({ navigation, route }) => {
+export const SideRail = memo(function SideRail({ navigation, routeName, eventId }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const frame = {
@@ -48,17 +49,18 @@ export const SideRail = ({ navigation, route }) => {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
   };
-  const inEvent = routeNamed(route.name).path.includes(':eventId');
+  const inEvent = routeNamed(routeName).path.includes(':eventId');
   const current = entryFor(
-    route.name,
+    routeName,
     inEvent ? Object.keys(SECTIONS) : TABS.map(({ name }) => name),
   );
 
   const openTab = (screen) => navigation.dispatch(StackActions.popTo('Home', { screen }));
   const openSection = (screen) => {
-    if (screen === route.name) return;
-    const move = navigation.getRootState().index < LONGEST_TRAIL ? 'push' : 'replace';
-    navigation.dispatch(StackActions[move](screen, { eventId: route.params.eventId }));
+    if (screen === routeName) return;
+    // A form is replaced rather than covered, which triggers its unsaved-changes guard.
+    const keepsCurrent = routeName in SECTIONS && navigation.getRootState().index < LONGEST_TRAIL;
+    navigation.dispatch(StackActions[keepsCurrent ? 'push' : 'replace'](screen, { eventId }));
   };
 
   return (
@@ -98,7 +100,7 @@ export const SideRail = ({ navigation, route }) => {
       <SaveStatus style={styles.status} />
     </View>
   );
-};
+});
 
 const useStyles = themedStyles((theme) => ({
   rail: {

@@ -25,8 +25,18 @@ import { ImportPreview } from './ImportPreview';
 /** Full-screen import into `roster` (`{ id, players }`). `noun` is 'player' or 'member'. */
 export const RosterImport = ({ roster, noun, onAdd }) => {
   const navigation = useNavigation();
-  const { source, setSource, clearSource, rows, table, error, editRow, openFile, isOpeningFile } =
-    useRosterImport(roster);
+  const {
+    source,
+    setSource,
+    clearSource,
+    rows,
+    table,
+    error,
+    editRow,
+    openFile,
+    isOpeningFile,
+    isParsing,
+  } = useRosterImport(roster);
   const [isPickingEvent, setPickingEvent] = useState(false);
   const otherEvents = Object.values(useLibrary((library) => library.summaries)).filter(
     ({ id, playerCount, practice }) => id !== roster.id && playerCount > 0 && !practice,
@@ -50,7 +60,7 @@ export const RosterImport = ({ roster, noun, onAdd }) => {
       <ButtonBar>
         <Button
           label={`Add ${selected.length > 0 ? countOf(selected.length, noun) : `${noun}s`}`}
-          disabled={selected.length === 0 || Boolean(invalidRow)}
+          disabled={isParsing || selected.length === 0 || Boolean(invalidRow)}
           busy={isAdding}
           onPress={addSelected}
         />
@@ -63,7 +73,7 @@ export const RosterImport = ({ roster, noun, onAdd }) => {
       {source.name ? (
         <>
           <Notice title={source.name} action={{ label: 'Start again', run: clearSource }} />
-          {rows.length === 0 && (
+          {!isParsing && rows.length === 0 && (
             <Notice tone="error" text={error ?? 'No names were found in this file.'} />
           )}
         </>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { displayName, findPlayers } from '../../domain/event/players.js';
 import { eventStandings, formatCell, roundsShown } from '../../domain/standings/event.js';
 import { rowSummary, standingsLegend } from '../../domain/standings/explain.js';
@@ -17,6 +17,7 @@ function filterRows(event, query) {
 export const EventTable = ({ event, query, brief }) => {
   const go = useEventNavigation(event.id);
   const rows = useMemo(() => filterRows(event, query), [event, query]);
+  const openPlayer = useCallback((playerId) => go.to('PlayerCard', { playerId }), [go]);
   const rounds = roundsShown(event);
   return (
     <RankTable
@@ -27,12 +28,13 @@ export const EventTable = ({ event, query, brief }) => {
       figures={['Total']}
       cellWidth={event.missedCredit === 'average' ? 64 : 46}
       describe={(row) => ({
+        id: row.playerId,
         name: displayName(event, row.playerId),
         detail: rowSummary(event, row),
         cells: rounds.map(({ number }) => ({ text: formatCell(row.cells[number - 1]) })),
         figures: [formatPoints(row.total)],
       })}
-      onOpen={({ playerId }) => go.to('PlayerCard', { playerId })}
+      onOpen={openPlayer}
       legend={standingsLegend(event)}
       empty={<NoMatches query={query} />}
     />
@@ -40,9 +42,11 @@ export const EventTable = ({ event, query, brief }) => {
 };
 
 /** Side panel for wide layouts. */
-export const StandingsPanel = ({ event }) => (
-  <>
-    <Heading>Standings</Heading>
-    <EventTable event={event} brief />
-  </>
-);
+export const StandingsPanel = memo(function StandingsPanel({ event }) {
+  return (
+    <>
+      <Heading>Standings</Heading>
+      <EventTable event={event} brief />
+    </>
+  );
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { space, themedStyles } from '../../theme';
 import { Labelled } from '../common/Labelled';
 import { Row } from '../common/Layout';
@@ -5,16 +6,16 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { RankBadge } from './RankBadge';
 
-export const RankRow = ({ row, name, detail, cells, figures, shape, onPress }) => {
+const RankRowContent = ({ id, rank, tied, name, detail, cells, figures, shape, onOpen }) => {
   const styles = useStyles();
   const figureWidth =
     shape.scale > 1.3 && shape.underName ? styles.tight : { minWidth: shape.figure };
   const getFigureVariant = (index) => (index < figures.length - 1 ? 'strong' : 'heading');
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={() => onOpen(id)} style={styles.row}>
       <Row gap="none">
         <Row grow>
-          <RankBadge rank={row.rank} tied={row.tied} />
+          <RankBadge rank={rank} tied={tied} />
           <Labelled title={name} detail={detail} />
         </Row>
         {!shape.underName &&
@@ -54,6 +55,12 @@ export const RankRow = ({ row, name, detail, cells, figures, shape, onPress }) =
     </Touchable>
   );
 };
+
+// Rows are rebuilt after every score, so they are compared by value.
+const hasSameContent = (previous, next) =>
+  previous.onOpen === next.onOpen && JSON.stringify(previous) === JSON.stringify(next);
+
+export const RankRow = memo(RankRowContent, hasSameContent);
 
 const useStyles = themedStyles((theme) => ({
   row: { gap: 2, paddingVertical: 9, borderBottomWidth: 1, borderBottomColor: theme.hairline },

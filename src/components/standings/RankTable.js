@@ -29,8 +29,8 @@ function useColumnLayout({ columns, figures, cellWidth, hasDecimals, brief }) {
 
 /**
  * Standings of any kind. `columns` and `figures` are headings, the last figure being the one that
- * ranks. `describe(row)` gives `{ name, detail, cells: [{ text, struck }], figures: [text] }`.
- * A `brief` table shows only the latest columns that fit.
+ * ranks. `describe(row)` is `{ id, name, detail, cells: [{ text, struck }], figures: [text] }`.
+ * `onOpen(id)` should be stable. A `brief` table shows only the latest columns that fit.
  */
 export const RankTable = ({
   rows,
@@ -64,11 +64,12 @@ export const RankTable = ({
     }));
     return (
       <RankRow
-        row={item}
+        rank={item.rank}
+        tied={item.tied}
         {...rowProps}
         cells={labelled}
         shape={shape}
-        onPress={() => onOpen(item)}
+        onOpen={onOpen}
       />
     );
   };

@@ -34,6 +34,7 @@ export const SeasonTable = ({ standing: { season, held, rows, error }, query }) 
       figures={figures.map((figure) => HEADINGS[figure])}
       cellWidth={season.settings.missedCredit === 'average' ? 64 : 50}
       describe={(row) => ({
+        id: row.clubPlayerId,
         name: row.name,
         detail: describeMember(row),
         cells: row.cells.map(({ points, dropped }) => ({
@@ -42,7 +43,7 @@ export const SeasonTable = ({ standing: { season, held, rows, error }, query }) 
         })),
         figures: figures.map((figure) => formatPoints(row[figure])),
       })}
-      onOpen={({ clubPlayerId }) =>
+      onOpen={(clubPlayerId) =>
         navigation.navigate('SeasonPlayer', { seasonId: season.id, clubPlayerId })
       }
       legend={seasonLegend(season, held.length)}

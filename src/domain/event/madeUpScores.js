@@ -1,6 +1,6 @@
 // Likely-looking play for the practice event, scored by the event's own rules.
 import { shuffled } from '../random.js';
-import { scoresFromHands } from '../scoring/card.js';
+import { sumHands } from '../scoring/card.js';
 import { saveHands, saveTotals } from '../scoring/entry.js';
 import { completeHand } from '../scoring/hand.js';
 import { roundOf } from './rounds.js';
@@ -32,6 +32,6 @@ export function withMadeUpScores(event, number, random, except = []) {
       );
       return event.scoreMode === 'hands'
         ? saveHands(scored, number, table, hands)
-        : saveTotals(scored, number, table, scoresFromHands(hands, playerIds, event.rules));
+        : saveTotals(scored, number, table, sumHands(hands, playerIds, event.rules));
     }, event);
 }

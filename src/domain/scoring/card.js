@@ -1,23 +1,28 @@
 // A card is one table's result for one round: typed totals, or hands from which totals follow.
 import { cacheByIdentity } from '../cache.js';
-import { isWin, scoreHand } from './hand.js';
+import { addHandPoints, isWin } from './hand.js';
+import { fullRules } from './rules.js';
 
 export const hasHands = (card) => card?.hands?.length > 0;
 
-export function scoresFromHands(hands, playerIds, rules) {
-  const scores = playerIds.map((playerId) => ({ playerId, points: 0, mahjonggs: 0 }));
+export function sumHands(hands, playerIds, rules) {
+  const completeRules = fullRules(rules);
+  const points = {};
+  const winCounts = playerIds.map(() => 0);
+  for (const id of playerIds) points[id] = 0;
   for (const hand of hands) {
-    const points = scoreHand(hand, playerIds, rules);
-    for (const score of scores) {
-      score.points += points[score.playerId];
-      if (hand.winnerId === score.playerId && isWin(hand)) score.mahjonggs += 1;
-    }
+    addHandPoints(points, hand, playerIds, completeRules);
+    if (isWin(hand)) winCounts[playerIds.indexOf(hand.winnerId)] += 1;
   }
-  return scores;
+  return playerIds.map((playerId, index) => ({
+    playerId,
+    points: points[playerId],
+    mahjonggs: winCounts[index],
+  }));
 }
 
 const handScoresUnder = cacheByIdentity((rules) =>
-  cacheByIdentity((card) => scoresFromHands(card.hands, card.playerIds, rules)),
+  cacheByIdentity((card) => sumHands(card.hands, card.playerIds, rules)),
 );
 
 /** `[{ playerId, points, mahjonggs }]` in seat order. Points are null where the seat is blank. */

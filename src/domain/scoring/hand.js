@@ -34,19 +34,23 @@ function awardPoints(points, hand, rules) {
   else points[hand.throwerId] -= throwerPenalty(hand, rules);
 }
 
+/** Adds one hand's result to `points`, which is keyed by player id. `rules` must be complete. */
+export function addHandPoints(points, hand, playerIds, rules) {
+  if (!isWin(hand)) {
+    for (const id of playerIds) if (!hand.deadIds?.includes(id)) points[id] += rules[hand.type];
+  } else if (rules.system === 'payouts') settlePayouts(points, hand, playerIds, rules);
+  else awardPoints(points, hand, rules);
+}
+
 /**
  * @example
  * scoreHand({ type: 'selfPick', winnerId: 'a', value: 25 }, ['a', 'b', 'c'], { system: 'payouts' })
  * // → { a: 100, b: -50, c: -50 }
  */
-export function scoreHand(hand, playerIds, someRules) {
-  const rules = fullRules(someRules);
+export function scoreHand(hand, playerIds, rules) {
   const points = {};
   for (const id of playerIds) points[id] = 0;
-  if (!isWin(hand)) {
-    for (const id of playerIds) if (!hand.deadIds?.includes(id)) points[id] = rules[hand.type];
-  } else if (rules.system === 'payouts') settlePayouts(points, hand, playerIds, rules);
-  else awardPoints(points, hand, rules);
+  addHandPoints(points, hand, playerIds, fullRules(rules));
   return points;
 }
 

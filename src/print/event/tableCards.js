@@ -74,11 +74,11 @@ function createHandColumns(event) {
     { label: 'Game', width: 11, look: 'centre heavy', cell: (game) => game },
     createChoiceColumn('Winner', null, seats),
     createChoiceColumn('How it ended', 40, inGroupsOf(2, Object.values(HAND_TYPES))),
+    createChoiceColumn('Thrower', null, seats),
     { label: 'Card value', width: 15, look: 'centre' },
+    createChoiceColumn('Exposures', 23, [[0, 1, 2, 3, 4]]),
     tickColumn('Jokerless', 17),
     tickColumn('Singles and Pairs', 16),
-    createChoiceColumn('Thrower', null, seats),
-    createChoiceColumn('Exposures', 23, [[0, 1, 2, 3, 4]]),
     createChoiceColumn('Dead hands', null, seats),
   ];
 }

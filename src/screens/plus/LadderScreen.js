@@ -21,6 +21,7 @@ import { useAccount, usePlusStatus } from '../../store/plus/account';
 import { LADDER_JOB, refreshLadder } from '../../store/plus/ladder';
 
 const describeRow = (row) => ({
+  id: row.id,
   name: row.name,
   detail: `${countOf(row.events, 'event')}${row.provisional ? ' · Provisional' : ''}`,
   cells: [],
@@ -67,7 +68,7 @@ export const LadderScreen = ({ navigation }) => {
           columns={[]}
           figures={['Change', 'Rating']}
           describe={describeRow}
-          onOpen={({ id }) => navigation.navigate('LadderPlayer', { clubPlayerId: id })}
+          onOpen={(id) => navigation.navigate('LadderPlayer', { clubPlayerId: id })}
           legend={[RATING_EXPLANATION]}
           empty={<NoMatches query={query} />}
         />

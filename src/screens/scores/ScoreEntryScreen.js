@@ -1,5 +1,5 @@
 import GridViewIcon from '@hugeicons/core-free-icons/GridViewIcon';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -20,12 +20,11 @@ import { TableJump } from '../../components/scores/TableJump';
 import { TotalsEntry } from '../../components/scores/TotalsEntry';
 import { UnsavedScores } from '../../components/scores/UnsavedScores';
 import { StandingsPanel } from '../../components/standings/EventTable';
-import { getScoringRound } from '../../domain/event/nextStep.js';
 import { currentRound, roundOf } from '../../domain/event/rounds.js';
-import { cardOf, nextOwedTable, owedTables, tableOf, tablesOf } from '../../domain/event/tables.js';
-import { hasHands } from '../../domain/scoring/card.js';
+import { nextOwedTable, owedTables } from '../../domain/event/tables.js';
 import { listOf } from '../../domain/text.js';
 import { useLayout } from '../../hooks/useLayout';
+import { useScoreSelection } from '../../hooks/useScoreSelection';
 import { useUndoAction } from '../../hooks/useUndoAction';
 import { HAS_MOUSE } from '../../service/pointer';
 import { reopenEvent } from '../../store/actions/rounds';
@@ -39,51 +38,25 @@ const MODE_OPTIONS = [
   { value: 'players', label: 'By player' },
 ];
 
-function getDefaultMode(event, card) {
-  if (!card) return event.scoreMode;
-  return hasHands(card) ? 'hands' : 'totals';
-}
-
-// Resolves `requested` against the event. A missing or stale round or table gets a default.
-function resolveSelection(event, requested) {
-  const requestedRound = roundOf(event, requested.round);
-  const round =
-    requestedRound && requestedRound.state !== 'pending' ? requestedRound : getScoringRound(event);
-  const table = tableOf(round, requested.table)
-    ? requested.table
-    : (nextOwedTable(round) ?? tablesOf(round)[0].table);
-  const isKnownMode = MODE_OPTIONS.some(({ value }) => value === requested.mode);
-  return {
-    round: round.number,
-    table,
-    mode: isKnownMode ? requested.mode : getDefaultMode(event, cardOf(round, table)),
-  };
-}
-
 const ScoreDesk = ({ event, params, navigation }) => {
   const { wide, height } = useLayout();
   const undoAction = useUndoAction(event.id);
   const [isPickerOpen, setPickerOpen] = useState(false);
   // Incremented on every selection, so that choosing the same table again restores focus.
   const [selectionCount, setSelectionCount] = useState(0);
-  const { round: roundNumber, table, mode } = resolveSelection(event, params);
+  const [selection, setSelection] = useScoreSelection(event, params);
+  const { round: roundNumber, table, mode } = selection;
   const round = roundOf(event, roundNumber);
   const owedCount = owedTables(round).length;
   const hasToolbar = wide && height >= MIN_TOOLBAR_HEIGHT;
 
-  // Store resolved defaults in the route. Otherwise saving a card would change the selection.
-  useEffect(() => {
-    if (params.round === roundNumber && params.table === table && params.mode === mode) return;
-    navigation.setParams({ round: roundNumber, table, mode });
-  }, [navigation, params, roundNumber, table, mode]);
-
   const selectTable = useCallback(
     (selected) => {
-      navigation.setParams({ table: selected, mode: undefined });
+      setSelection((current) => ({ round: current.round, table: selected }));
       setSelectionCount((count) => count + 1);
       setPickerOpen(false);
     },
-    [navigation],
+    [setSelection],
   );
 
   function openNextTable() {
@@ -92,7 +65,9 @@ const ScoreDesk = ({ event, params, navigation }) => {
     else if (!hasToolbar) navigation.goBack();
   }
 
-  const seatedRounds = event.rounds.filter(({ state }) => state !== 'pending');
+  const seatedRounds = event.rounds.filter(
+    ({ state, seats }) => state !== 'pending' && seats.length > 0,
+  );
   const chipProps = {
     round,
     selectedTable: mode === 'players' ? null : table,
@@ -119,7 +94,7 @@ const ScoreDesk = ({ event, params, navigation }) => {
       <UnsavedScores
         event={event}
         except={{ round: roundNumber, table: chipProps.selectedTable }}
-        onOpen={navigation.setParams}
+        onOpen={setSelection}
       />
       {!hasToolbar && owedCount > 0 && (
         <Text variant="caption" tone="muted">
@@ -131,7 +106,7 @@ const ScoreDesk = ({ event, params, navigation }) => {
         minWidth={88}
         options={MODE_OPTIONS}
         value={mode}
-        onChange={(selected) => navigation.setParams({ mode: selected })}
+        onChange={(selected) => setSelection({ ...selection, mode: selected })}
       />
       {mode !== 'players' && <TableExtras event={event} round={round} table={table} />}
     </>
@@ -164,9 +139,7 @@ const ScoreDesk = ({ event, params, navigation }) => {
           <RoundTabs
             rounds={seatedRounds}
             value={roundNumber}
-            onChange={(number) =>
-              navigation.setParams({ round: number, table: undefined, mode: undefined })
-            }
+            onChange={(number) => setSelection({ round: number })}
           />
           <TableChips {...chipProps} />
         </Sheet>

@@ -1,0 +1,2 @@
+/** Native stacks keep a covered screen visible during transitions, so it is always rendered. */
+export const ScreenActivity = ({ children }) => children;
