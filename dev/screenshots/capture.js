@@ -1,12 +1,17 @@
 import { test } from '../../test/e2e/support/app.js';
-import { TOURS } from '../tours/index.js';
+import { SCENARIOS } from '../scenarios/index.js';
 
-for (const [subject, { tour, expectedErrors }] of TOURS) {
+// Long enough for deferred lists to mount.
+const RENDER_DELAY_MS = 300;
+
+for (const [feature, { runScenario, expectedErrors }] of SCENARIOS) {
   test.describe(() => {
     test.use({ expectedErrors });
-    test(`${subject} tour`, ({ page }, { project }) =>
-      tour(page, (name, shown = page) =>
-        shown.screenshot({ path: `screenshots/${project.name}/${subject}-${name}.png` }),
-      ));
+
+    test(`${feature} screens`, ({ page }, { project }) =>
+      runScenario(page, async (name, targetPage = page) => {
+        await targetPage.waitForTimeout(RENDER_DELAY_MS);
+        await targetPage.screenshot({ path: `screenshots/${project.name}/${feature}-${name}.png` });
+      }));
   });
 }

@@ -47,8 +47,6 @@ const guardedBy =
       }
     });
 
-export const openCall = guardedBy(() => ({}));
-
 export const accountCall = guardedBy(signedIn);
 
 export const plusCall = guardedBy(subscribed);

@@ -5,7 +5,7 @@ import { changedCards, withEntry } from '../domain/event/history.js';
 import { Refusal } from '../domain/refusal.js';
 import { notifyOnceSaved } from './actions/reported';
 import { currentEvent, keepEvent, openedOf, openEvent } from './events';
-import { notifyFailure } from './notices';
+import { clearNotice, notifyFailure, useNotices } from './notices';
 import { requireLeading } from './saving';
 
 const UNDO_DEPTH = 30;
@@ -42,6 +42,11 @@ function commit(before, changed, { name, label, undoSteps }) {
   return after;
 }
 
+function clearStaleUndoNotice(undoSteps) {
+  const stepId = useNotices.getState().notice?.action?.stepId;
+  if (stepId && stepId !== undoSteps.at(-1)?.id) clearNotice();
+}
+
 /**
  * Resolves to the changed event, or to null after telling the director why not.
  *
@@ -67,8 +72,9 @@ export async function changeEvent(eventId, { name, label, apply, undoable = true
     const earlier = openedOf(eventId).undoSteps;
     const undoSteps = undoable ? [...earlier, step].slice(-UNDO_DEPTH) : carryInto(earlier, apply);
     const after = commit(before, changed, { name, label, undoSteps });
-    const undoThis = { label: 'Undo', run: () => undo(eventId, step.id) };
-    if (label && !quiet) notifyOnceSaved(label, undoable ? undoThis : undefined);
+    const undoAction = { label: 'Undo', stepId: step.id, run: () => undo(eventId, step.id) };
+    if (label && !quiet) notifyOnceSaved(label, undoable ? undoAction : undefined);
+    else clearStaleUndoNotice(undoSteps);
     return after;
   } catch (error) {
     notifyFailure(error);

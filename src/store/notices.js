@@ -6,7 +6,7 @@ export const useNotices = create(() => ({ notice: null, question: null }));
 
 /** Shows one line at the foot of the screen. `action` is `{ label, run }`. */
 export const notify = (text, { tone = 'done', action } = {}) =>
-  useNotices.setState({ notice: { text, tone, action } });
+  useNotices.setState({ notice: { text, tone, action, shownAt: Date.now() } });
 
 export const clearNotice = () => useNotices.setState({ notice: null });
 

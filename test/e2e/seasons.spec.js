@@ -6,6 +6,7 @@ import { createLeague } from '../support/scoredEvent.js';
 import { button, expect, field, seedDevice, test, visit } from './support/app.js';
 import {
   clickButton,
+  closeSheet,
   downloadFile,
   expectText,
   getStandingsRow,
@@ -110,4 +111,16 @@ test('a season deleted with its sessions is restored from its backup', async ({ 
   await clickButton(page, 'Restore');
   await clickButton(page, /^League/);
   await expectText(page, 'Led by Ann');
+});
+
+test('a player added to the first session of a season with members is a guest', async ({
+  page,
+}) => {
+  await openSeason(page, await playedSeason({ members: 8, sessions: 0 }));
+  await clickButton(page, 'Add session');
+  await clickButton(page, 'Add player');
+  await field(page, 'Name').fill('Abe Stone');
+  await clickButton(page, 'Add');
+  await closeSheet(page);
+  await expect(button(page, /^Abe Stone/)).toContainText('Guest');
 });

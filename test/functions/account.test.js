@@ -37,9 +37,9 @@ describe.each([
   ['unpaid', 'permission-denied'],
   ['lapsed', 'permission-denied'],
   ['paid', 'invalid-argument'],
-])('with empty input from a %s account', (standing, code) => {
+])('with empty input from a %s account', (status, code) => {
   test.each(PAID_FUNCTIONS)(`%s fails with ${code}`, async (name) => {
-    await expect(callAs(await freshAccount(standing), name)).rejects.toMatchObject({ code });
+    await expect(callAs(await freshAccount(status), name)).rejects.toMatchObject({ code });
   });
 });
 

@@ -13,7 +13,7 @@ export const LatestNotice = ({ errorsOnly, style }) => {
   useEffect(() => {
     if (!notice || errorsOnly) return undefined;
     AccessibilityInfo.announceForAccessibility(notice.text);
-    const timer = isError ? null : setTimeout(clearNotice, SHOWN_MS);
+    const timer = isError ? null : setTimeout(clearNotice, notice.shownAt + SHOWN_MS - Date.now());
     return () => clearTimeout(timer);
   }, [notice, isError, errorsOnly]);
 

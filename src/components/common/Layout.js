@@ -28,6 +28,11 @@ export const ContentWidth = createContext(358);
 
 export const useContentWidth = () => useContext(ContentWidth);
 
+const NARROW_WIDTH = 320;
+
+/** True on the smallest phones, and on any phone with large text. */
+export const useIsNarrow = () => useContentWidth() / useTextScale() < NARROW_WIDTH;
+
 /** How many columns of at least `minWidth` fit. Larger text gets fewer. */
 export function useColumns(minWidth, most = Infinity) {
   const fitting = Math.floor(

@@ -1,11 +1,15 @@
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
+import { useTextScale } from '../../hooks/useLayout';
 import { radius, space, themedStyles } from '../../theme';
 import { Rule } from './Card';
 import { Icon, IconDisc } from './Icon';
 import { Labelled } from './Labelled';
+import { useContentWidth } from './Layout';
 import { Touchable } from './Touchable';
+
+const MIN_WIDTH_FOR_ICON = 240;
 
 /** Rows on grey, with a hairline between them. */
 export const ListGroup = ({ children }) => (
@@ -23,10 +27,11 @@ export const ListGroup = ({ children }) => (
 export const ListRow = ({ icon, color, title, detail, tone, before, after, ...props }) => {
   const styles = useStyles();
   const Surface = props.onPress ? Touchable : View;
+  const showsIcon = icon && useContentWidth() / useTextScale() >= MIN_WIDTH_FOR_ICON;
   const arrow = props.onPress && <Icon icon={ArrowRight01Icon} tone="muted" size={20} />;
   return (
     <Surface style={styles.row} {...props}>
-      {icon ? <IconDisc icon={icon} color={color} size={34} /> : before}
+      {showsIcon ? <IconDisc icon={icon} color={color} size={34} /> : before}
       <Labelled title={title} detail={detail} tone={tone} />
       {after === undefined ? arrow : after}
     </Surface>

@@ -3,6 +3,7 @@ import { useTextScale } from '../../hooks/useLayout';
 import { space, themedStyles } from '../../theme';
 import { Field } from './Field';
 import { Icon } from './Icon';
+import { useContentWidth } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,7 +24,13 @@ export const Options = ({
   minWidth = 44,
 }) => {
   const styles = useStyles();
-  const basis = { flexBasis: minWidth * useTextScale() };
+  // Wrapped options are split into equal rows, such as 5 + 5 rather than 8 + 2.
+  const contentWidth = useContentWidth();
+  const scaledWidth = minWidth * useTextScale();
+  const maxPerRow = Math.max(1, Math.floor((contentWidth + space.sm) / (scaledWidth + space.sm)));
+  const countPerRow = Math.ceil(options.length / Math.ceil(options.length / maxPerRow));
+  const balancedWidth = (contentWidth + space.sm) / (countPerRow + 0.75) - space.sm;
+  const basis = { flexBasis: Math.max(scaledWidth, balancedWidth) };
   const chosen = options.find((option) => option.value === value);
   return (
     <Field label={label} hint={hint ?? chosen?.hint} error={error}>

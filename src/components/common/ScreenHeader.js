@@ -1,9 +1,8 @@
 import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon';
 import { View } from 'react-native';
-import { useTextScale } from '../../hooks/useLayout';
 import { OUTLINE, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { Button, IconButton } from './Button';
-import { Row, Stack, useContentWidth } from './Layout';
+import { Row, Stack, useContentWidth, useIsNarrow } from './Layout';
 import { Heading, Text } from './Text';
 
 const iconButtons = (actions) =>
@@ -15,7 +14,7 @@ export const CentredHeader = ({ title, clock, actions, onBack }) => {
   const side = { width: TOUCH_TARGET * Math.max(1, actions.length) };
   return (
     <Row gap="none" style={styles.centred}>
-      <View style={useTextScale() === 1 && { width: Math.min(side.width, TOUCH_TARGET * 2.5) }}>
+      <View style={!useIsNarrow() && { width: Math.min(side.width, TOUCH_TARGET * 2.5) }}>
         <IconButton icon={ArrowLeft01Icon} label="Back" onPress={onBack} />
       </View>
       <View style={styles.middle}>

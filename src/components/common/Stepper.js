@@ -13,7 +13,7 @@ import { Input } from './TextField';
 /** A whole number, typed or stepped. While what is typed isn't a number, the value is NaN. */
 export const Stepper = ({ label, hint, error, value, onChange, min, max, step = 1 }) => {
   const styles = useStyles();
-  const width = 68 * useTextScale();
+  const scale = useTextScale();
   const [typed, setTyped] = useState('');
   const stepBy = (by) => onChange(Math.min(max, Math.max(min, (value || 0) + by)));
   const retype = (text) => {
@@ -23,7 +23,7 @@ export const Stepper = ({ label, hint, error, value, onChange, min, max, step = 
   return (
     <Field hint={hint} error={error}>
       <Row wrap spread>
-        <Text variant="strong" style={styles.label}>
+        <Text variant="strong" style={[styles.label, { flexBasis: 100 * scale }]}>
           {label}
         </Text>
         <Row gap="xs">
@@ -41,7 +41,7 @@ export const Stepper = ({ label, hint, error, value, onChange, min, max, step = 
             inputMode={min < 0 ? 'text' : 'numeric'}
             invalid={Boolean(error)}
             selectTextOnFocus
-            style={{ width }}
+            style={{ width: 68 * scale }}
             textStyle={styles.figure}
           />
           <IconButton
@@ -58,7 +58,7 @@ export const Stepper = ({ label, hint, error, value, onChange, min, max, step = 
 };
 
 const useStyles = themedStyles((theme) => ({
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  label: { flexGrow: 1, flexShrink: 1 },
   step: { height: 50, width: 48, borderRadius: radius.control, backgroundColor: theme.fill },
   figure: { ...type.heading, textAlign: 'center', paddingHorizontal: 0 },
 }));

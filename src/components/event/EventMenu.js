@@ -11,7 +11,7 @@ import { deleteEvent, duplicateEvent } from '../../store/actions/library';
 import { reopenEvent } from '../../store/actions/rounds';
 import { confirmLinkLoss } from '../../store/live/lifecycle';
 import { ListGroup, ListRow } from '../common/ListRow';
-import { SEASON_LOOK } from '../events/SeasonCard';
+import { SEASON_ICON_PROPS } from '../events/SeasonCard';
 import { lookOf, SECTIONS } from './sections';
 
 /** Secondary actions on the overview. `screens` lists sections that have no tile or rail entry. */
@@ -35,7 +35,7 @@ export const EventMenu = ({ event, screens }) => {
     <ListGroup>
       {season && (
         <ListRow
-          {...SEASON_LOOK}
+          {...SEASON_ICON_PROPS}
           title={season.name}
           detail="Season"
           onPress={() => navigation.navigate('Season', { seasonId: season.id }, { pop: true })}

@@ -12,7 +12,7 @@ import { Stamp } from '../common/Stamp';
 import { Text } from '../common/Text';
 import { lookOf } from '../event/sections';
 
-export const STATE_NAMES = { draft: 'Draft', running: 'Running', finished: 'Finished' };
+const STATE_NAMES = { draft: 'Draft', running: 'Running', finished: 'Finished' };
 
 export const formatShortDay = (day) =>
   formatDay(day, day.slice(0, 4) === dayOf(new Date()).slice(0, 4) ? 'MMM d' : 'MMM d, yyyy');

@@ -5,7 +5,7 @@ import { Pill } from '../common/Pill';
 import { lookOf } from '../event/sections';
 import { formatShortDay, SummaryCard } from './EventCard';
 
-export const SEASON_LOOK = { icon: Layers01Icon, color: 'purple' };
+export const SEASON_ICON_PROPS = { icon: Layers01Icon, color: 'purple' };
 
 export const SeasonCard = ({ summary }) => {
   const navigation = useNavigation();
@@ -17,7 +17,7 @@ export const SeasonCard = ({ summary }) => {
       progress={summary.progress}
       onPress={() => navigation.navigate('Season', { seasonId: summary.id })}
     >
-      <Pill {...SEASON_LOOK} label={summary.date ? formatShortDay(summary.date) : 'League'} />
+      <Pill {...SEASON_ICON_PROPS} label={summary.date ? formatShortDay(summary.date) : 'League'} />
       <Pill {...lookOf('Roster')} label={countOf(summary.memberCount, 'member')} />
     </SummaryCard>
   );

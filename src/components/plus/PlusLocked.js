@@ -27,7 +27,11 @@ export const PlusLocked = ({ feature }) => {
   const entitlement = useAccount((account) => account.entitlement);
   const reason = reasonFor(status, entitlement);
   return (
-    <EmptyState title={`${feature.name} is part of Plus`} text={feature.text} {...feature.look}>
+    <EmptyState
+      title={`${feature.name} is part of Plus`}
+      text={feature.text}
+      {...feature.iconProps}
+    >
       {reason ? <Notice text={reason} /> : null}
       {status in BUTTONS && (
         <Button

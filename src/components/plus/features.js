@@ -5,19 +5,19 @@ import { lookOf } from '../event/sections';
 export const PLUS_FEATURES = {
   live: {
     name: 'Live share',
-    look: lookOf('LiveShare'),
+    iconProps: lookOf('LiveShare'),
     text: 'Players follow seats, the clock and standings on their own phones, check in, and send in their table’s scores.',
   },
   ladder: {
     name: 'Ladder',
     screen: 'Ladder',
-    look: { icon: ChartIncreaseIcon, color: 'orange' },
+    iconProps: { icon: ChartIncreaseIcon, color: 'orange' },
     text: 'One rating for every club player, across all your events.',
   },
   backups: {
     name: 'Cloud Backups',
     screen: 'CloudBackups',
-    look: { icon: CloudUploadIcon, color: 'teal' },
+    iconProps: { icon: CloudUploadIcon, color: 'teal' },
     text: 'Keep events in your account and restore them on any device.',
   },
 };

@@ -23,7 +23,7 @@ import {
 import { promoteGuest } from '../../store/actions/seasons';
 import { ListGroup, ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
-import { SEASON_LOOK } from '../events/SeasonCard';
+import { SEASON_ICON_PROPS } from '../events/SeasonCard';
 import { EditPlayerSheet } from './EditPlayerSheet';
 import { PlayerDay } from './PlayerDay';
 import { SeatingNeedsSheet } from './SeatingNeedsSheet';
@@ -118,7 +118,7 @@ export const PlayerSheet = ({ event, playerId, onClose, children }) => {
         />
         {season && isGuest(season, player) && (
           <ListRow
-            {...SEASON_LOOK}
+            {...SEASON_ICON_PROPS}
             title="Make a member"
             detail={`Counts their sessions in ${season.name}`}
             onPress={() => runAndClose(promoteGuest)}

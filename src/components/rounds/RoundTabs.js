@@ -4,18 +4,15 @@ import { ScrollView, View } from 'react-native';
 import { useTextScale } from '../../hooks/useLayout';
 import { HAS_MOUSE } from '../../service/pointer';
 import { space } from '../../theme';
-import { useContentWidth } from '../common/Layout';
+import { ContentWidth, useContentWidth } from '../common/Layout';
 import { Options } from '../common/Options';
-
-const MAX_INLINE_ROUNDS = 5;
 
 /** Round selector. Scrolls horizontally when `rounds` do not fit. */
 export const RoundTabs = ({ rounds, value, onChange }) => {
   const scroller = useRef(null);
   const tabWidth = 58 * useTextScale();
   const contentWidth = useContentWidth();
-  const hasRoomForWord =
-    rounds.length < MAX_INLINE_ROUNDS || contentWidth / rounds.length > tabWidth * 1.7;
+  const hasRoomForWord = contentWidth / rounds.length > tabWidth * 1.45;
   const options = rounds.map(({ number, state }) => ({
     value: number,
     label: number === value && hasRoomForWord ? `Round ${number}` : String(number),
@@ -34,7 +31,9 @@ export const RoundTabs = ({ rounds, value, onChange }) => {
   return (
     <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={HAS_MOUSE}>
       <View style={{ width }}>
-        <Options name="Round" options={options} value={value} onChange={onChange} />
+        <ContentWidth value={width}>
+          <Options name="Round" options={options} value={value} onChange={onChange} />
+        </ContentWidth>
       </View>
     </ScrollView>
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { placeOf, tablesOf } from '../../domain/event/tables.js';
 import { enteredScores } from '../../domain/scoring/card.js';
 import { readPoints, scoreProblem } from '../../domain/scoring/checks.js';
@@ -9,14 +10,13 @@ import { useScoreFields } from '../../hooks/useScoreFields';
 import { submitPlayerScore } from '../../store/actions/scoreEntry';
 import { setDraft, useDraft } from '../../store/drafts';
 import { Button } from '../common/Button';
-import { FieldError } from '../common/Field';
+import { Field, FieldError } from '../common/Field';
 import { Row } from '../common/Layout';
 import { Chip } from '../common/Pill';
 import { Stamp } from '../common/Stamp';
 import { Text } from '../common/Text';
 import { EntryLayout } from './EntryLayout';
 import { Keypad } from './Keypad';
-import { ScoreHeadings } from './ScoreHeadings';
 import { ScoreInput } from './ScoreInput';
 import { SeatedPlayer } from './SeatedPlayer';
 
@@ -85,28 +85,31 @@ export const PlayerEntry = ({ event, round, extras }) => {
       button={<Button label="Save card" onPress={submitFields} />}
       extras={extras}
     >
-      <ScoreHeadings firstColumn="Player number" />
-      <Row wrap spread>
-        <ScoreInput
-          type="number"
-          aria-label="Player number"
-          autoFocus
-          {...bindInput(numberField)}
-        />
-        <Row>
+      <Row wrap>
+        <Field label="Player number" style={styles.numberField}>
+          <ScoreInput
+            type="number"
+            aria-label="Player number"
+            autoFocus
+            {...bindInput(numberField)}
+          />
+        </Field>
+        <Field label="Points">
           <ScoreInput
             type="points"
             aria-label="Points"
             placeholder={BLANK}
             {...bindInput(pointsField)}
           />
+        </Field>
+        <Field label="Mahjs">
           <ScoreInput
             type="mahjonggs"
             aria-label="Mah-jonggs"
             placeholder="0"
             {...bindInput(mahjonggsField)}
           />
-        </Row>
+        </Field>
       </Row>
       <FieldError error={error} />
       {!playerError && (
@@ -121,3 +124,5 @@ export const PlayerEntry = ({ event, round, extras }) => {
     </EntryLayout>
   );
 };
+
+const styles = StyleSheet.create({ numberField: { flexGrow: 1 } });

@@ -7,6 +7,8 @@ import { Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
+const CHILDREN_WIDTH_IN_CHIPS = 4;
+
 const TableChip = memo(function TableChip({ table, state, onSelect }) {
   const styles = useStyles();
   const tone = { selected: 'ground', scored: 'green', waiting: 'ink' }[state];
@@ -24,7 +26,7 @@ const TableChip = memo(function TableChip({ table, state, onSelect }) {
   );
 });
 
-/** Above `maxCount` tables, only the outstanding ones are listed, up to that count. */
+/** Above `maxCount` tables, only the outstanding ones are listed, followed by `children`. */
 export const TableChips = ({ round, selectedTable, maxCount = Infinity, onSelect, children }) => {
   const owed = new Set(owedTables(round));
   const all = tablesOf(round).map(({ table }) => table);
@@ -38,9 +40,11 @@ export const TableChips = ({ round, selectedTable, maxCount = Infinity, onSelect
 
   return (
     <Row wrap style={useStyles().chips}>
-      {listed.slice(0, maxCount).map((table) => (
-        <TableChip key={table} table={table} state={getState(table)} onSelect={onSelect} />
-      ))}
+      {listed
+        .slice(0, all.length > maxCount ? maxCount - CHILDREN_WIDTH_IN_CHIPS : maxCount)
+        .map((table) => (
+          <TableChip key={table} table={table} state={getState(table)} onSelect={onSelect} />
+        ))}
       {all.length > maxCount && children}
     </Row>
   );

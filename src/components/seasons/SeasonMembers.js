@@ -9,7 +9,7 @@ import { Notice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
 import { lookOf } from '../event/sections';
 
-export const SeasonMembers = ({ standing: { season, rows, error }, query }) => {
+export const SeasonMembers = ({ seasonData: { season, rows, error }, query }) => {
   if (error) return <Notice tone="error" title="A session can’t be opened" text={error.message} />;
   if (!rows) return <Skeleton rows={6} height={52} />;
   if (rows.length === 0)

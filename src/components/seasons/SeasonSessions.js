@@ -9,8 +9,8 @@ import { Hero } from '../common/Hero';
 import { Text } from '../common/Text';
 import { EventCard } from '../events/EventCard';
 
-export const SeasonSessions = ({ standing }) => {
-  const { season, rows = [] } = standing;
+export const SeasonSessions = ({ seasonData }) => {
+  const { season, rows = [] } = seasonData;
   const summaries = Object.values(useWhileFocused(useLibrary, (library) => library.summaries));
   const { line, memberCount } = summarizeSeason(season, summaries);
   const leaders = listOf(

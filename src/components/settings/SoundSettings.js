@@ -24,7 +24,7 @@ export const SoundSettings = () => {
         value={sound}
         onChange={(value) => changeSettings({ sound: value })}
       />
-      <Grid minWidth={135} most={4} gap="sm">
+      <Grid minWidth={135} most={2} gap="sm">
         {TEST_TONES.map(({ mark, label }) => (
           <Button
             key={mark}

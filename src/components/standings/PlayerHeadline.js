@@ -1,3 +1,4 @@
+import { useTextScale } from '../../hooks/useLayout';
 import { Card } from '../common/Card';
 import { Row, Stack } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -6,9 +7,9 @@ import { RankBadge } from './RankBadge';
 /** Header of a player's page: rank badge, `detail` and the ranking value. */
 export const PlayerHeadline = ({ row, detail, figure, figureName }) => (
   <Card filled>
-    <Row gap="md">
+    <Row gap="md" wrap spread>
       <RankBadge rank={row.rank} tied={row.tied} large />
-      <Text variant="strong" grow>
+      <Text variant="strong" style={{ flexGrow: 1, flexBasis: 100 * useTextScale() }}>
         {detail}
       </Text>
       <Stack gap="none">

@@ -8,7 +8,7 @@ import { notify } from '../../store/notices';
 import { OUTLINE, radius, space, themedStyles, useTheme } from '../../theme';
 import { Button } from '../common/Button';
 import { IconDisc } from '../common/Icon';
-import { Stack } from '../common/Layout';
+import { Stack, useIsNarrow } from '../common/Layout';
 import { Text } from '../common/Text';
 import { lookOf } from '../event/sections';
 
@@ -17,6 +17,7 @@ const STEP_HEIGHTS = [132, 104, 80];
 export const Podium = ({ event }) => {
   const styles = useStyles();
   const { medals } = useTheme();
+  const [winnerVariant, otherVariant] = useIsNarrow() ? ['stamp', 'label'] : ['heading', 'strong'];
   return (
     <View style={styles.podium}>
       {getPodiumSteps(event).map((step) => (
@@ -25,7 +26,7 @@ export const Podium = ({ event }) => {
           {step.names.map((name) => (
             <Text
               key={name}
-              variant={step.rank === 1 ? 'heading' : 'strong'}
+              variant={step.rank === 1 ? winnerVariant : otherVariant}
               align="center"
               style={styles.name}
             >

@@ -6,10 +6,10 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { RankBadge } from './RankBadge';
 
-const RankRowContent = ({ id, rank, tied, name, detail, cells, figures, shape, onOpen }) => {
+const RankRowContent = ({ id, rank, tied, name, detail, cells, figures, layout, onOpen }) => {
   const styles = useStyles();
-  const figureWidth =
-    shape.scale > 1.3 && shape.underName ? styles.tight : { minWidth: shape.figure };
+  const wrapsCells = layout.underName || layout.isCompact;
+  const figureWidth = layout.isCompact ? styles.tight : { minWidth: layout.figure };
   const getFigureVariant = (index) => (index < figures.length - 1 ? 'strong' : 'heading');
   return (
     <Touchable onPress={() => onOpen(id)} style={styles.row}>
@@ -18,13 +18,13 @@ const RankRowContent = ({ id, rank, tied, name, detail, cells, figures, shape, o
           <RankBadge rank={rank} tied={tied} />
           <Labelled title={name} detail={detail} />
         </Row>
-        {!shape.underName &&
+        {!wrapsCells &&
           cells.map(({ label, text, struck }) => (
             <Text
               key={label}
               tone="muted"
               align="right"
-              style={[{ minWidth: shape.cell }, struck && styles.struck]}
+              style={[{ minWidth: layout.cell }, struck && styles.struck]}
             >
               {text}
             </Text>
@@ -35,14 +35,14 @@ const RankRowContent = ({ id, rank, tied, name, detail, cells, figures, shape, o
           </Text>
         ))}
       </Row>
-      {shape.underName && (
+      {wrapsCells && (
         <Row gap="none" wrap style={styles.under}>
           {cells.map(({ label, text, struck }) => (
             <Text
               key={label}
               variant="caption"
               tone="muted"
-              style={[styles.cell, { minWidth: shape.cell }]}
+              style={[styles.cell, { minWidth: layout.cell }]}
             >
               {label}{' '}
               <Text variant="label" style={struck && styles.struck}>

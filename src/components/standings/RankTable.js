@@ -22,9 +22,11 @@ function useColumnLayout({ columns, figures, cellWidth, hasDecimals, brief }) {
     width - WIDTHS.rank - WIDTHS.name - (isWide ? 50 : 0) - figure * figures.length;
   const fittingCount = Math.max(0, Math.floor(availableWidth / cellWidth));
   const underName = !brief && fittingCount < Math.min(columns.length, 8);
+  // With too little width, only the ranking figure stays beside the name.
+  const isCompact = width - WIDTHS.rank - figure * figures.length < WIDTHS.name;
   const count = Math.min(columns.length, underName ? MAX_WRAPPED_COLUMNS : fittingCount);
   const cell = underName ? cellWidth + 26 : Math.min(72, availableWidth / Math.max(count, 1));
-  return { count, underName, cell: cell * scale, figure: figure * scale, scale };
+  return { count, underName, cell: cell * scale, figure: figure * scale, isCompact };
 }
 
 /**
@@ -46,18 +48,22 @@ export const RankTable = ({
   empty,
 }) => {
   const styles = useStyles();
-  const shape = useColumnLayout({ columns, figures, cellWidth, hasDecimals, brief });
+  const layout = useColumnLayout({ columns, figures, cellWidth, hasDecimals, brief });
   const [pageOffset, setPageOffset] = useState(0);
-  const startIndex = Math.max(0, columns.length - shape.count * (pageOffset + 1));
-  const visibleColumns = columns.slice(startIndex, startIndex + shape.count);
+  const startIndex = Math.max(0, columns.length - layout.count * (pageOffset + 1));
+  const visibleColumns = columns.slice(startIndex, startIndex + layout.count);
 
+  const wrappedFigureCount = layout.isCompact ? figures.length - 1 : 0;
   const renderHeading = (label, style) => (
     <Text key={label} variant="label" tone="muted" align="right" style={style}>
       {label}
     </Text>
   );
   const renderRow = ({ item }) => {
-    const { cells, ...rowProps } = describe(item);
+    const { cells, figures: values, ...rowProps } = describe(item);
+    const wrappedFigures = figures
+      .slice(0, wrappedFigureCount)
+      .map((label, index) => ({ label, text: values[index] }));
     const labelled = visibleColumns.map((label, index) => ({
       label,
       ...cells[startIndex + index],
@@ -67,8 +73,9 @@ export const RankTable = ({
         rank={item.rank}
         tied={item.tied}
         {...rowProps}
-        cells={labelled}
-        shape={shape}
+        cells={[...wrappedFigures, ...labelled]}
+        figures={values.slice(wrappedFigureCount)}
+        layout={layout}
         onOpen={onOpen}
       />
     );
@@ -85,7 +92,7 @@ export const RankTable = ({
 
   return (
     <Stack gap="none" grow>
-      {!brief && shape.count < columns.length && (
+      {!brief && layout.count < columns.length && (
         <Row spread wrap>
           <Button
             variant="plain"
@@ -112,14 +119,13 @@ export const RankTable = ({
         <Text variant="label" tone="muted" grow numberOfLines={1}>
           Player
         </Text>
-        {!shape.underName &&
-          visibleColumns.map((label) => renderHeading(label, { width: shape.cell }))}
-        {figures.map((label) =>
-          renderHeading(
-            label,
-            shape.scale > 1.3 && shape.underName ? styles.tight : { width: shape.figure },
-          ),
-        )}
+        {!layout.underName &&
+          visibleColumns.map((label) => renderHeading(label, { width: layout.cell }))}
+        {figures
+          .slice(wrappedFigureCount)
+          .map((label) =>
+            renderHeading(label, layout.isCompact ? styles.tight : { width: layout.figure }),
+          )}
       </Row>
       <LongList
         data={rows}

@@ -10,8 +10,8 @@ import { RankTable } from './RankTable';
 
 const HEADINGS = { total: 'Total', average: 'Average' };
 
-/** `standing` is what `useSeason` returns. */
-export const SeasonTable = ({ standing: { season, held, rows, error }, query }) => {
+/** `seasonData` is what `useSeason` returns. */
+export const SeasonTable = ({ seasonData: { season, held, rows, error }, query }) => {
   const navigation = useNavigation();
   if (error) return <Notice tone="error" title="A session can’t be opened" text={error.message} />;
   if (!rows) return <Skeleton rows={6} height={52} />;

@@ -129,6 +129,7 @@ export const SEASON = object({
   ended: flag,
   sessionIds: ids,
   memberIds: ids,
+  initialSessionId: id.nullable(),
   leftIds: ids,
   settings: SETTINGS.required(),
 });

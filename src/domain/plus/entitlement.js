@@ -5,7 +5,7 @@ import { isoInstant } from '../dates.js';
 export const PLAN_NAMES = { monthly: 'Monthly', yearly: 'Yearly' };
 
 /** How long cloud backups outlast a subscription. firestore.rules holds the same figure. */
-export const GRACE_DAYS = 30;
+const GRACE_DAYS = 30;
 
 export const GRACE_MS = GRACE_DAYS * millisecondsInDay;
 

@@ -6,7 +6,7 @@ import { canBeRated } from './ladderResult.js';
 
 export const INITIAL_RATING = 1500;
 
-export const PROVISIONAL_EVENT_COUNT = 3;
+const PROVISIONAL_EVENT_COUNT = 3;
 
 export const RATING_EXPLANATION =
   `Everyone starts at ${INITIAL_RATING}, and moves up or down with their finishing order at each ` +
@@ -47,7 +47,7 @@ export function getRatingHistory({ events }, { history }) {
 }
 
 /**
- * Sent and eligible events, newest first. `standing` is 'unsent', 'sent' or 'changed'. `sendable`
+ * Sent and eligible events, newest first. `status` is 'unsent', 'sent' or 'changed'. `sendable`
  * is true when a finished copy is stored locally.
  */
 export function listLadderEvents(ladder, summaries) {
@@ -57,13 +57,13 @@ export function listLadderEvents(ladder, summaries) {
     const changed = Date.parse(localEvents.get(event.id)?.updatedAt) > Date.parse(event.updatedAt);
     return {
       ...event,
-      standing: changed ? 'changed' : 'sent',
+      status: changed ? 'changed' : 'sent',
       sendable: localEvents.has(event.id),
     };
   });
   const unsent = [...localEvents.values()]
     .filter(({ id }) => !sentIds.has(id))
-    .map((summary) => ({ ...summary, standing: 'unsent', sendable: true }));
+    .map((summary) => ({ ...summary, status: 'unsent', sendable: true }));
   return [...sent, ...unsent].sort(
     (first, second) =>
       second.date.localeCompare(first.date) || compareNames(first.name, second.name),

@@ -19,7 +19,7 @@ function getRatedTables({ players, rounds, rules }) {
     .filter((scores) => scores.length > 1);
 }
 
-export function getRatedPlayers(event) {
+function getRatedPlayers(event) {
   const scores = getRatedTables(event).flat();
   const rated = new Set(scores.map(({ playerId }) => playerId));
   return event.players.filter(({ id }) => rated.has(id));

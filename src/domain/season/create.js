@@ -11,6 +11,8 @@ export const createSeason = ({ settings, ...fields }) => ({
   ended: false,
   sessionIds: [],
   memberIds: [],
+  // The session whose roster defines the members, if the season had none when it was attached.
+  initialSessionId: null,
   // Members who have left keep their place in the table, but aren't on new sessions' rosters.
   leftIds: [],
   ...fields,

@@ -43,7 +43,8 @@ export function attachSession(season, eventId) {
   if (season.sessionIds.length >= LIMITS.sessions) {
     throw new Refusal(`A season can have at most ${LIMITS.sessions} sessions. Start a new season.`);
   }
-  return { ...season, sessionIds: [...season.sessionIds, eventId] };
+  const initialSessionId = season.memberIds.length === 0 ? eventId : season.initialSessionId;
+  return { ...season, initialSessionId, sessionIds: [...season.sessionIds, eventId] };
 }
 
 export const detachSession = (season, eventId) => ({
@@ -70,7 +71,7 @@ export function enrolMembers(event, season, clubPlayers, previous) {
   return { ...event, players, keepApart };
 }
 
-export function getSessionName(seasonName, sessionNumber) {
+function getSessionName(seasonName, sessionNumber) {
   const suffix = `, session ${sessionNumber}`;
   return [...seasonName].slice(0, LIMITS.titleLength - suffix.length).join('') + suffix;
 }

@@ -30,7 +30,7 @@ export function nextTable(table, offset, tableCount, passedOver = []) {
 }
 
 /** "stays", "moves up 1 table" or "moves down 2 tables". */
-export const describeOffset = (offset) =>
+const describeOffset = (offset) =>
   offset === 0
     ? 'stays'
     : `moves ${offset > 0 ? 'up' : 'down'} ${countOf(Math.abs(offset), 'table')}`;

@@ -2,8 +2,7 @@
 import { activePlayers } from '../event/players.js';
 import { placeOf } from '../event/tables.js';
 
-export const stationaryPlayers = (event) =>
-  activePlayers(event).filter(({ stationary }) => stationary);
+const stationaryPlayers = (event) => activePlayers(event).filter(({ stationary }) => stationary);
 
 /** The player's table and seat in the latest seated round in which they had one, if any. */
 export const lastPlaceOf = (event, playerId) =>

@@ -31,7 +31,7 @@ const attendanceNeeded = (season, heldCount) =>
   season.rankBy === 'total' ? 0 : (season.minAttendance ?? Math.ceil(heldCount / 2));
 
 /** `[{ id, name }]`, A to Z. Namesakes are told apart by club ID, or else by member number. */
-export function namedMembers(season, events, clubPlayers) {
+function namedMembers(season, events, clubPlayers) {
   const known = new Map();
   for (const { players } of events) for (const each of players) known.set(each.clubPlayerId, each);
   for (const each of clubPlayers) known.set(each.id, each);

@@ -11,7 +11,7 @@ export const FOOTER = 5;
 export const WRITING_ROW = 10.5;
 
 /** Body type: a little over 11 points, and 16 in large print. */
-export const BODY_TYPE = { usual: 4, large: 5.65 };
+const BODY_TYPE = { usual: 4, large: 5.65 };
 
 /** `width` and `height` are what is left for content, and `em` is the size of body type. */
 export function sheetOf({ paper, largePrint }, landscape = false) {

@@ -58,7 +58,7 @@ export const ExportScreen = ({ event, navigation }) => {
           />
           {isSubscribed && (
             <ListRow
-              {...PLUS_FEATURES.backups.look}
+              {...PLUS_FEATURES.backups.iconProps}
               title="Cloud Backups"
               detail="Keep a copy in your account"
               onPress={() => navigation.navigate('CloudBackups')}

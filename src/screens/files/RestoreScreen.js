@@ -8,7 +8,7 @@ import { ButtonBar, Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
 import { ShowMore } from '../../components/common/ShowMore';
 import { lookOf } from '../../components/event/sections';
-import { SEASON_LOOK } from '../../components/events/SeasonCard';
+import { SEASON_ICON_PROPS } from '../../components/events/SeasonCard';
 import { formatDay, formatInstant } from '../../domain/dates.js';
 import { compareWithDevice } from '../../domain/files/restore.js';
 import { countOf, listOf } from '../../domain/text.js';
@@ -95,7 +95,7 @@ const BackupPreview = ({ contents, navigation }) => {
               {seasons.map(({ season }) => (
                 <ListRow
                   key={season.id}
-                  {...SEASON_LOOK}
+                  {...SEASON_ICON_PROPS}
                   title={season.name}
                   detail={`Season · ${countOf(season.memberIds.length, 'member')}`}
                 />

@@ -45,7 +45,7 @@ export const LiveShareScreen = ({ event }) => {
         <OutboxNotice kinds={[LIVE_JOBS.end]} />
         <OpenLinks eventId={event.id} />
         <EmptyState
-          {...PLUS_FEATURES.live.look}
+          {...PLUS_FEATURES.live.iconProps}
           title="The live link is off"
           text={PLUS_FEATURES.live.text}
         >

@@ -69,7 +69,7 @@ export const CloudBackupsScreen = () => {
       {!snapshots && !request.error && <Skeleton rows={2} height={130} />}
       {snapshots?.length === 0 && (
         <EmptyState
-          {...PLUS_FEATURES.backups.look}
+          {...PLUS_FEATURES.backups.iconProps}
           title="No backups yet"
           text={PLUS_FEATURES.backups.text}
         />

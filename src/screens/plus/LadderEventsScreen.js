@@ -15,20 +15,20 @@ import { useAccount } from '../../store/plus/account';
 import { LADDER_JOB, removeEventFromLadder, sendEventToLadder } from '../../store/plus/ladder';
 import { useJobs } from '../../store/plus/outbox';
 
-const STANDING_CHIPS = {
+const STATUS_CHIPS = {
   unsent: { label: 'Not sent' },
   sent: { label: 'On the ladder', tone: 'good' },
   changed: { label: 'Changed since', tone: 'warning' },
 };
 
-const LadderEventCard = ({ event: { id, name, date, standing, sendable }, isQueued }) => (
+const LadderEventCard = ({ event: { id, name, date, status, sendable }, isQueued }) => (
   <Card>
     <Row>
       <Labelled title={name} detail={formatDay(date)} />
-      <Chip {...(isQueued ? { label: 'Sending…' } : STANDING_CHIPS[standing])} />
+      <Chip {...(isQueued ? { label: 'Sending…' } : STATUS_CHIPS[status])} />
     </Row>
     <ButtonBar>
-      {standing !== 'unsent' && (
+      {status !== 'unsent' && (
         <Button
           variant="outline"
           small
@@ -37,10 +37,10 @@ const LadderEventCard = ({ event: { id, name, date, standing, sendable }, isQueu
           onPress={() => removeEventFromLadder(id)}
         />
       )}
-      {sendable && standing !== 'sent' && (
+      {sendable && status !== 'sent' && (
         <Button
           small
-          label={standing === 'changed' ? 'Send again' : 'Send'}
+          label={status === 'changed' ? 'Send again' : 'Send'}
           disabled={isQueued}
           onPress={() => sendEventToLadder(id)}
         />
@@ -59,7 +59,7 @@ export const LadderEventsScreen = () => {
       <OutboxNotice kinds={[LADDER_JOB]} />
       {events.length === 0 && (
         <EmptyState
-          {...PLUS_FEATURES.ladder.look}
+          {...PLUS_FEATURES.ladder.iconProps}
           title="No finished events"
           text="Finish an event, then send it to the ladder from here."
         />

@@ -23,7 +23,7 @@ export const LadderPlayerScreen = ({ route }) => {
     return (
       <Screen title="Player">
         <EmptyState
-          {...PLUS_FEATURES.ladder.look}
+          {...PLUS_FEATURES.ladder.iconProps}
           title="Not on the ladder"
           text="None of this player’s events has been sent."
         />

@@ -75,7 +75,7 @@ export const LadderScreen = ({ navigation }) => {
       )}
       {ladder && !hasRows && (
         <EmptyState
-          {...PLUS_FEATURES.ladder.look}
+          {...PLUS_FEATURES.ladder.iconProps}
           title="Nobody is rated yet"
           text={RATING_EXPLANATION}
         />

@@ -22,10 +22,10 @@ export const PlusScreen = ({ navigation }) => {
         <Stack gap="xl">
           <Section title="What Plus adds">
             <ListGroup>
-              {Object.values(PLUS_FEATURES).map(({ name, text, look, screen }) => (
+              {Object.values(PLUS_FEATURES).map(({ name, text, iconProps, screen }) => (
                 <ListRow
                   key={name}
-                  {...look}
+                  {...iconProps}
                   title={name}
                   detail={text}
                   onPress={hasSubscribed && screen ? () => navigation.navigate(screen) : undefined}

@@ -91,7 +91,7 @@ export const RosterScreen = ({ event }) => {
     >
       {hasPlayers ? (
         <GridList
-          minWidth={330}
+          minWidth={270}
           data={findPlayers(playersAToZ(event), query)}
           keyExtractor={({ id }) => id}
           renderCell={renderPlayer}

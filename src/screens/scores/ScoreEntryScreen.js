@@ -38,7 +38,7 @@ const MODE_OPTIONS = [
   { value: 'players', label: 'By player' },
 ];
 
-const ScoreDesk = ({ event, params, navigation }) => {
+const ScoreEntryContent = ({ event, params, navigation }) => {
   const { wide, height } = useLayout();
   const undoAction = useUndoAction(event.id);
   const [isPickerOpen, setPickerOpen] = useState(false);
@@ -62,7 +62,7 @@ const ScoreDesk = ({ event, params, navigation }) => {
   function openNextTable() {
     const nextTable = nextOwedTable(round, table);
     if (nextTable) selectTable(nextTable);
-    else if (!hasToolbar) navigation.goBack();
+    else if (!hasToolbar || mode === 'hands') navigation.goBack();
   }
 
   const seatedRounds = event.rounds.filter(
@@ -80,7 +80,7 @@ const ScoreDesk = ({ event, params, navigation }) => {
           <Button
             variant="plain"
             small
-            label={`${owedCount} waiting: see all`}
+            label={owedCount > 0 ? `${owedCount} waiting: see all` : 'See all tables'}
             onPress={() => setPickerOpen(true)}
           />
         </TableChips>
@@ -175,7 +175,7 @@ export const ScoreEntryScreen = ({ event, route, navigation }) => {
       </Screen>
     );
   }
-  return <ScoreDesk event={event} params={route.params} navigation={navigation} />;
+  return <ScoreEntryContent event={event} params={route.params} navigation={navigation} />;
 };
 
 const styles = StyleSheet.create({ toolbar: { alignItems: 'flex-start' } });

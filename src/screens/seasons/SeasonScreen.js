@@ -27,13 +27,13 @@ const TAB_OPTIONS = [
 
 export const SeasonScreen = ({ season, route, navigation }) => {
   const seasonId = season.id;
-  const standing = useSeason(seasonId);
+  const seasonData = useSeason(seasonId);
   const roster = useMemberRoster(season);
   const [query, setQuery] = useState('');
   const [isAddingMember, setAddingMember] = useState(false);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const tab = TAB_OPTIONS.find(({ value }) => value === route.params.tab)?.value ?? 'sessions';
-  const { events, clubPlayers, held } = standing;
+  const { events, clubPlayers, held } = seasonData;
   const hasMembers = season.memberIds.length > 0;
 
   const [openNewSession, isAddingSession] = useTask(async () => {
@@ -120,9 +120,9 @@ export const SeasonScreen = ({ season, route, navigation }) => {
       footer={season.ended ? endedFooter : footer}
     >
       {isMenuOpen && <SeasonMenu season={season} onClose={() => setMenuOpen(false)} />}
-      {tab === 'sessions' && <SeasonSessions standing={standing} />}
-      {tab === 'standings' && <SeasonTable standing={standing} query={query} />}
-      {tab === 'members' && <SeasonMembers standing={standing} query={query} />}
+      {tab === 'sessions' && <SeasonSessions seasonData={seasonData} />}
+      {tab === 'standings' && <SeasonTable seasonData={seasonData} query={query} />}
+      {tab === 'members' && <SeasonMembers seasonData={seasonData} query={query} />}
       {isAddingMember && (
         <AddPlayerSheet
           title="Add member"

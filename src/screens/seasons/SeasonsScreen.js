@@ -5,7 +5,7 @@ import { Grid } from '../../components/common/Layout';
 import { ListGroup, ListRow } from '../../components/common/ListRow';
 import { ButtonBar, Screen } from '../../components/common/Screen';
 import { lookOf } from '../../components/event/sections';
-import { SEASON_LOOK, SeasonCard } from '../../components/events/SeasonCard';
+import { SEASON_ICON_PROPS, SeasonCard } from '../../components/events/SeasonCard';
 import { summarizeSeason } from '../../domain/season/sessions.js';
 import { countOf } from '../../domain/text.js';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
@@ -33,7 +33,7 @@ export const SeasonsScreen = ({ navigation }) => {
         </Grid>
       ) : (
         <EmptyState
-          {...SEASON_LOOK}
+          {...SEASON_ICON_PROPS}
           title="Run a league"
           text="A season keeps your members and adds up their sessions, week after week."
         >

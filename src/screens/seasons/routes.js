@@ -1,4 +1,4 @@
-import { SEASON_LOOK } from '../../components/events/SeasonCard';
+import { SEASON_ICON_PROPS } from '../../components/events/SeasonCard';
 import { SeasonMissing } from '../../components/seasons/SeasonMissing';
 import { useSeasonRecord } from '../../hooks/useSeason';
 import { AddMembersScreen } from './AddMembersScreen';
@@ -21,7 +21,7 @@ export const seasonsRoutes = [
     path: 'seasons',
     title: 'Seasons',
     component: SeasonsScreen,
-    tab: SEASON_LOOK,
+    tab: SEASON_ICON_PROPS,
   },
   { name: 'NewSeason', path: 'seasons/new', title: 'Season Setup', component: SeasonSetupScreen },
   {

@@ -45,9 +45,9 @@ export const StandingsScreen = ({ event, route, navigation }) => {
   const [query, setQuery] = useState('');
   const inSeason = Boolean(useSeasonRecord(event.seasonId));
   const scope = inSeason && route.params.scope === 'season' ? 'season' : 'event';
-  const standing = useSeason(scope === 'season' ? event.seasonId : null);
-  const seasonParts = [standing.season, standing.events, standing.clubPlayers];
-  const ready = Boolean(scope === 'season' ? standing.rows : currentRound(event));
+  const seasonData = useSeason(scope === 'season' ? event.seasonId : null);
+  const seasonParts = [seasonData.season, seasonData.events, seasonData.clubPlayers];
+  const ready = Boolean(scope === 'season' ? seasonData.rows : currentRound(event));
 
   const [printStandings, exportCsv] =
     scope === 'season'
@@ -78,7 +78,7 @@ export const StandingsScreen = ({ event, route, navigation }) => {
 
   return (
     <Screen title="Standings" scroll={false} actions={actions} toolbar={toolbar}>
-      {scope === 'season' && <SeasonTable standing={standing} query={query} />}
+      {scope === 'season' && <SeasonTable seasonData={seasonData} query={query} />}
       {scope === 'event' && ready && <EventTable event={event} query={query} />}
       {scope === 'event' && !ready && (
         <EmptyState

@@ -82,12 +82,12 @@ export async function ensureRosterLinked(eventId) {
   });
 }
 
-/** `onEventChanged` listener. The roster of a season's first session also defines its members. */
-export function syncClubPlayers({ name, before, after }) {
+/** `onEventChanged` listener. The draft roster of `initialSessionId` also defines the members. */
+export function syncClubPlayers({ before, after }) {
   if (before.players === after.players) return;
   saveNewClubPlayers(after.players);
   const season = findSeason(after.seasonId);
-  if (season?.sessionIds.length !== 1 || after.state !== 'draft' || name === 'substitute') return;
+  if (season?.initialSessionId !== after.id || after.state !== 'draft') return;
   const getIdsMissingFrom = (source, target) =>
     source.players
       .filter(({ id, clubPlayerId }) => clubPlayerId && !playerOf(target, id))

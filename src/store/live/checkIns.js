@@ -12,11 +12,13 @@ export function checkInFromPhones(eventId, playerKeys) {
     playerKeys
       .map((key) => playerWithKey(event, key))
       .filter((player) => player && player.status !== 'withdrawn');
-  const names = findPlayers(currentEvent(eventId)).map(({ name }) => name);
+  const players = findPlayers(currentEvent(eventId));
+  const names = players.map(({ name }) => name);
   return changeEvent(eventId, {
     name: SELF_CHECK_IN,
     label: `${listOf(names, 3)} checked in by phone`,
-    quiet: true,
+    // A late arrival changes the seating, so the director is notified.
+    quiet: players.every(({ status }) => status !== 'late'),
     undoable: false,
     apply: (event) => findPlayers(event).reduce((updated, { id }) => checkIn(updated, id), event),
   });

@@ -1,4 +1,4 @@
-// User actions shared by the browser tests, tours and benchmarks.
+// User actions shared by the browser tests, scenarios and benchmarks.
 import { displayName } from '../../../src/domain/event/players.js';
 import { roundOf } from '../../../src/domain/event/rounds.js';
 import { tableOf } from '../../../src/domain/event/tables.js';

@@ -12,24 +12,24 @@ import { createMidRoundEvent } from '../samples/midRoundEvent.js';
 
 export const expectedErrors = NETWORK_ERRORS;
 
-export async function tour(page, stop) {
+export async function runScenario(page, captureScreen) {
   const event = startClock(await createMidRoundEvent(), 2, Date.now());
   await openAsSubscriber(page, { events: [event] });
   const { url, code } = await enableLink(page, event);
-  await stop('share');
+  await captureScreen('share');
   const playerPage = await openPlayerPage(page, url, getPlayerNames(event, 3, 2)[0]);
   await expectText(playerPage, 'Table 3');
-  await stop('player-home', playerPage);
+  await captureScreen('player-home', playerPage);
   await submitTableScores(playerPage, code, [25, 0, -10, 33]);
-  await stop('player-submit', playerPage);
+  await captureScreen('player-submit', playerPage);
   await clickButton(playerPage, 'Send anyway');
   await clickButton(page, '1 to approve');
-  await stop('approvals');
-  await playerPage.setViewportSize({ width: 1366, height: 768 });
+  await captureScreen('approvals');
+  await playerPage.setViewportSize({ width: 1920, height: 1080 });
   await playerPage.goto(url);
   await expectText(playerPage, 'Player view');
-  await stop('player-board', playerPage);
+  await captureScreen('player-board', playerPage);
   await visit(page, `/events/${event.id}/board/show`);
   await expectText(page, code);
-  await stop('board');
+  await captureScreen('board');
 }

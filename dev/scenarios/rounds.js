@@ -4,7 +4,7 @@ import { clickButton, closeSheet, expectText } from '../../test/e2e/support/step
 import { createMidRoundEvent } from '../samples/midRoundEvent.js';
 import { playedEvent } from '../samples/playedEvent.js';
 
-export async function tour(page, stop) {
+export async function runScenario(page, captureScreen) {
   const event = startClock(await createMidRoundEvent(), 2, Date.now());
   const finished = await playedEvent({ name: 'Winter Open', date: '2026-01-24', finished: true });
   await seedDevice(page, { events: [event, finished] });
@@ -13,27 +13,27 @@ export async function tour(page, stop) {
     .or(button(page, /^Continue/))
     .first()
     .waitFor();
-  await stop('home');
+  await captureScreen('home');
   await clickButton(page, /^Continue/);
   await button(page, 'Pause clock').waitFor();
-  await stop('overview');
+  await captureScreen('overview');
   await goToSection(page, 'Roster');
   await expectText(page, 'checked in');
-  await stop('roster');
+  await captureScreen('roster');
   await clickButton(page, 'Add player');
-  await stop('add-player');
+  await captureScreen('add-player');
   await closeSheet(page);
   await goToSection(page, 'Rounds');
   await button(page, /table 1, seat A/).waitFor();
-  await stop('tables');
+  await captureScreen('tables');
   await clickButton(page, /table 1, seat A/);
-  await stop('player');
+  await captureScreen('player');
   await clickButton(page, 'Substitute');
-  await stop('substitute');
+  await captureScreen('substitute');
   await closeSheet(page);
   await clickButton(page, /Seating needs/);
-  await stop('seating-needs');
+  await captureScreen('seating-needs');
   await closeSheet(page);
   await clickButton(page, 'Swap this seat');
-  await stop('swap');
+  await captureScreen('swap');
 }

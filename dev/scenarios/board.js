@@ -4,7 +4,7 @@ import { clickButton, expectText, selectOption } from '../../test/e2e/support/st
 import { createMidRoundEvent } from '../samples/midRoundEvent.js';
 import { playedEvent } from '../samples/playedEvent.js';
 
-export async function tour(page, stop) {
+export async function runScenario(page, captureScreen) {
   const event = {
     ...startClock(await createMidRoundEvent(), 2, Date.now() - 35 * 60_000),
     message: 'Lunch is in the garden room after this round.',
@@ -13,19 +13,19 @@ export async function tour(page, stop) {
   await seedDevice(page, { events: [event, finished] });
   await visit(page, `/events/${event.id}/messages`);
   await expectText(page, 'Showing now');
-  await stop('messages');
+  await captureScreen('messages');
   await goToSection(page, 'Wall board');
-  await stop('controls');
+  await captureScreen('controls');
   for (const view of ['Clock', 'Welcome', 'Find your seat', 'Cards owed', 'Standings']) {
     await selectOption(page, view);
     await clickButton(page, 'Show board full screen');
     await button(page, /leave the board/).waitFor();
-    await stop(view.toLowerCase().replaceAll(' ', '-'));
+    await captureScreen(view.toLowerCase().replaceAll(' ', '-'));
     await page.keyboard.press('Escape');
   }
   await visit(page, `/events/${finished.id}/board`);
   await clickButton(page, 'Show winners');
   await clickButton(page, 'Show board full screen');
   await heading(page, 'Congratulations!').waitFor();
-  await stop('winners');
+  await captureScreen('winners');
 }

@@ -8,20 +8,20 @@ import {
 } from '../../test/e2e/support/steps.js';
 import { createMidRoundEvent } from '../samples/midRoundEvent.js';
 
-export async function tour(page, stop) {
+export async function runScenario(page, captureScreen) {
   await openEvent(page, await createMidRoundEvent({ scoreMode: 'hands' }), 'export');
   await expectText(page, 'Hands CSV');
-  await stop('export');
+  await captureScreen('export');
   await uploadFile(page, /Restore from file/, await downloadFile(page, /Back up this event/));
   await button(page, 'Overwrite').waitFor();
-  await stop('restore');
+  await captureScreen('restore');
   await clickButton(page, 'Overwrite');
   await openTab(page, 'Settings');
-  await stop('main');
+  await captureScreen('main');
   for (const title of ['Recently deleted', 'Help', 'Privacy', 'Licences']) {
     await clickButton(page, new RegExp(`^${title}`));
     await heading(page, title).waitFor();
-    await stop(title.toLowerCase().replace(' ', '-'));
+    await captureScreen(title.toLowerCase().replace(' ', '-'));
     await clickButton(page, 'Back');
   }
 }

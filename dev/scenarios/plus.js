@@ -6,34 +6,34 @@ import { playedSeason } from '../samples/playedSeason.js';
 
 export const expectedErrors = NETWORK_ERRORS;
 
-export async function tour(page, stop) {
+export async function runScenario(page, captureScreen) {
   const account = await freshAccount('unpaid');
   await seedDevice(page, await playedSeason({ sessions: 1 }));
   await visit(page, '/plus');
-  await stop('signed-out');
+  await captureScreen('signed-out');
   await clickButton(page, 'Create account');
-  await stop('create-account');
+  await captureScreen('create-account');
   await closeSheet(page);
   await signInAs(page, account);
   await button(page, 'Subscribe').scrollIntoViewIfNeeded();
-  await stop('plans');
+  await captureScreen('plans');
   await clickButton(page, 'Subscribe');
   await clickButton(page, /^Ladder/);
   await clickButton(page, 'Choose events');
   await clickButton(page, 'Send');
   await expectText(page, 'On the ladder');
-  await stop('ladder-events');
+  await captureScreen('ladder-events');
   await clickButton(page, 'Back');
   await button(page, /Provisional/)
     .first()
     .waitFor();
-  await stop('ladder');
+  await captureScreen('ladder');
   await button(page, /Provisional/)
     .first()
     .click();
-  await stop('ladder-player');
+  await captureScreen('ladder-player');
   await visit(page, '/plus/backups');
   await clickButton(page, 'Back up now');
   await button(page, 'Restore').waitFor();
-  await stop('backups');
+  await captureScreen('backups');
 }

@@ -2,11 +2,11 @@ import { openEvent } from '../../test/e2e/support/app.js';
 import { clickButton, expectText } from '../../test/e2e/support/steps.js';
 import { createMidRoundEvent } from '../samples/midRoundEvent.js';
 
-export async function tour(page, stop) {
+export async function runScenario(page, captureScreen) {
   await openEvent(page, await createMidRoundEvent(), 'print');
   await expectText(page, /\d+ pages/);
-  await stop('centre');
+  await captureScreen('centre');
   await clickButton(page, 'Score cards');
   await page.frameLocator('iframe[title^="Page 1 "]').locator('table').first().waitFor();
-  await stop('preview');
+  await captureScreen('preview');
 }
