@@ -9,7 +9,6 @@ const SHIPPED_AS_MODULES = [
   'react-error-boundary',
   'standard-navigation',
   'uuid',
-  'immer',
   'openskill',
   'read-excel-file',
   'firebase/',

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -6,8 +7,10 @@ import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { printAsync } from 'expo-print';
 import { lockAsync, unlockAsync } from 'expo-screen-orientation';
 import { shareAsync } from 'expo-sharing';
+import { unzipSync, zipSync } from 'fflate';
 import { draftEvent } from '../../dev/samples/draftEvent.js';
 import { readBackup } from '../../src/domain/files/backup.js';
+import { readWorkbook } from '../../src/domain/files/roster/workbook.js';
 import { goTo, openApp, settle, tap } from '../support/phoneApp.js';
 
 jest.mock('expo-print', () => ({
@@ -87,4 +90,13 @@ test('Settings plays a test tone', async () => {
   await openScreen('Home', { screen: 'Settings' });
   await tap('Time');
   expect(createAudioPlayer.mock.results[0].value.play).toHaveBeenCalled();
+});
+
+test('a workbook with a sheet over 512 KB is read', async () => {
+  const entries = unzipSync(readFileSync('test/fixtures/rosters/two-sheets.xlsx'));
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  entries[sheetPath] = new Uint8Array(
+    Buffer.concat([entries[sheetPath], Buffer.alloc(600_000, ' ')]),
+  );
+  expect(await readWorkbook(zipSync(entries))).toHaveLength(2);
 });

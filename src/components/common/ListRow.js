@@ -27,7 +27,7 @@ export const ListGroup = ({ children }) => (
 export const ListRow = ({ icon, color, title, detail, tone, before, after, ...props }) => {
   const styles = useStyles();
   const Surface = props.onPress ? Touchable : View;
-  const showsIcon = icon && useContentWidth() / useTextScale() >= MIN_WIDTH_FOR_ICON;
+  const showsIcon = useContentWidth() / useTextScale() >= MIN_WIDTH_FOR_ICON && Boolean(icon);
   const arrow = props.onPress && <Icon icon={ArrowRight01Icon} tone="muted" size={20} />;
   return (
     <Surface style={styles.row} {...props}>
