@@ -70,3 +70,10 @@ export function forgetEvent(eventId) {
   const { [eventId]: _forgotten, ...rest } = useOpenEvents.getState();
   useOpenEvents.setState(rest, true);
 }
+
+/** Loads every stored event, skipping any that fails to read. */
+export async function loadReadableEvents() {
+  const eventIds = Object.keys(useLibrary.getState().summaries);
+  await Promise.allSettled(eventIds.map(openEvent));
+  return eventIds.map(currentEvent).filter(Boolean);
+}

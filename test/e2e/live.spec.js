@@ -1,4 +1,5 @@
 import { startClock } from '../../src/domain/clock/clock.js';
+import { writeBackup } from '../../src/domain/files/backup.js';
 import { setDaysLeft } from '../support/accounts.js';
 import { createScoredEvent } from '../support/scoredEvent.js';
 import {
@@ -22,7 +23,7 @@ import {
   signInAs,
   submitTableScores,
 } from './support/plus.js';
-import { clickButton, enterScores, expectText } from './support/steps.js';
+import { clickButton, createUpload, enterScores, expectText, uploadFile } from './support/steps.js';
 
 const EVENT = startClock(
   createScoredEvent([[{ Ann: null, Bev: null, Cy: null }]], { isClosed: false }),
@@ -151,4 +152,12 @@ test('a replacement device takes the link over @laptop', async ({ page }) => {
   await clickButton(replacement, 'Take over');
   await clickButton(sheet(replacement), 'Take over');
   await expectText(playerPage, 'Sent from the new device');
+});
+
+test('overwriting the event from a backup keeps its link @laptop', async ({ page }) => {
+  const backup = writeBackup({ events: [{ ...EVENT, message: 'Restored copy' }] });
+  await goToSection(page, 'Export');
+  await uploadFile(page, /Restore from file/, createUpload('backup.json', backup));
+  await clickButton(page, 'Overwrite');
+  await expectText(playerPage, 'Restored copy');
 });

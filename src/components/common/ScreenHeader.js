@@ -33,7 +33,7 @@ export const CentredHeader = ({ title, clock, actions, onBack }) => {
 /** A tab on a phone, and every screen beside the rail. Actions get their words where there is room. */
 export const LargeHeader = ({ title, caption, subtitle, mark, actions, status, clock, onBack }) => {
   const styles = useStyles();
-  const worded = useContentWidth() >= 620 + actions.length * 110;
+  const worded = useContentWidth() / useTextScale() >= 620 + actions.length * 110;
   return (
     <Row gap="md" wrap style={styles.large}>
       <Row gap="md" style={styles.titles}>

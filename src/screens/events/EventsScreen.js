@@ -14,6 +14,7 @@ import { SeasonCard } from '../../components/events/SeasonCard';
 import { UpdateNotice } from '../../components/files/UpdateNotice';
 import { dayOf } from '../../domain/dates.js';
 import { findFeaturedEvent, listHomeItems } from '../../domain/event/homeList.js';
+import { useClockReading } from '../../hooks/useClockReading';
 import { useRestoreFromFile } from '../../hooks/useRestoreFromFile';
 import { useTask } from '../../hooks/useTask';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
@@ -59,7 +60,7 @@ export const EventsScreen = ({ navigation }) => {
   const summaries = Object.values(useWhileFocused(useLibrary, (library) => library.summaries));
   const seasons = useClub((club) => club.seasons);
   const [query, setQuery] = useState(null);
-  const [today] = useState(() => dayOf(Date.now()));
+  const today = useClockReading(null, dayOf);
   if (summaries.length + seasons.length === 0) return <FirstRun navigation={navigation} />;
 
   const isSearching = query !== null;

@@ -10,7 +10,7 @@ import { Refusal } from '../../domain/refusal.js';
 import { countOf, listOf } from '../../domain/text.js';
 import { pickFile, saveFile } from '../../service/files';
 import { useClub } from '../club';
-import { currentEvent, openEvent, openEvents } from '../events';
+import { currentEvent, loadReadableEvents, openEvent, openEvents } from '../events';
 import { summaryFor, useLibrary } from '../library';
 import { clearNotice, notify } from '../notices';
 import { useSaving } from '../saving';
@@ -49,8 +49,7 @@ export const backUpSeason = reported(async (seasonId) => {
 /** An event that can't be read is named and left out, since that is when the rest most need saving. */
 export const backUpEverything = reported(async () => {
   const summaries = Object.values(useLibrary.getState().summaries);
-  await Promise.allSettled(summaries.map(({ id }) => openEvent(id)));
-  const events = summaries.map(({ id }) => currentEvent(id)).filter(Boolean);
+  const events = await loadReadableEvents();
   const unread = summaries.filter(({ id }) => !currentEvent(id)).map(({ name }) => `“${name}”`);
   await saveBackup('Windrose', writeBackup({ ...useClub.getState(), events }));
   if (unread.length === 0) return true;

@@ -14,8 +14,7 @@ import { addMembers } from '../../domain/season/sessions.js';
 import { countOf, listOf, tidy } from '../../domain/text.js';
 import { changeEvent } from '../changeEvent';
 import { findSeason, saveSeason, useClub } from '../club';
-import { currentEvent, openEvent, openEvents } from '../events';
-import { useLibrary } from '../library';
+import { currentEvent, loadReadableEvents, openEvent } from '../events';
 import { ask, confirm } from '../notices';
 import { notifyOnceSaved, reported } from './reported';
 
@@ -100,7 +99,7 @@ export function syncClubPlayers({ before, after }) {
 }
 
 async function loadEventsWithPlayer(clubPlayerId) {
-  const events = await openEvents(Object.keys(useLibrary.getState().summaries));
+  const events = await loadReadableEvents();
   return events.filter((event) => hasClubPlayer(event, clubPlayerId));
 }
 

@@ -1,7 +1,7 @@
 // Background sync for live links. Loads nothing while there is no active link.
 import debounce from 'lodash.debounce';
 import { onEventChanged } from '../changeEvent';
-import { useLibrary } from '../library';
+import { summaryFor, useLibrary } from '../library';
 import { notify } from '../notices';
 import { plusStatus, sendingUid, useAccount } from '../plus/account';
 import { useSaving } from '../saving';
@@ -47,11 +47,15 @@ const queueMirrorsDebounced = debounce(
   },
 );
 
-function revokeLinksOfDeletedEvents({ summaries }, before) {
+async function handleRemovedEvents({ summaries }, before) {
   if (!useSaving.getState().leading) return;
-  getLinkedEventIds()
-    .filter((eventId) => before.summaries[eventId] && !summaries[eventId])
-    .forEach((eventId) => revokeLink({ ...getStoredLink(eventId), eventId }));
+  const removedIds = getLinkedEventIds().filter((id) => before.summaries[id] && !summaries[id]);
+  // Overwriting from a backup removes and re-adds the event in one tick, and must keep its link.
+  await Promise.resolve();
+  for (const eventId of removedIds) {
+    if (summaryFor(eventId)) queueMirror(eventId);
+    else revokeLink({ ...getStoredLink(eventId), eventId });
+  }
 }
 
 export function startLive() {
@@ -59,7 +63,7 @@ export function startLive() {
   onEventChanged(({ name, after }) =>
     name === SELF_CHECK_IN ? queueMirrorsDebounced() : queueMirror(after.id),
   );
-  useLibrary.subscribe(revokeLinksOfDeletedEvents);
+  useLibrary.subscribe(handleRemovedEvents);
   [useLinks, useAccount, useSaving].forEach((store) => store.subscribe(syncSubscriptions));
   syncSubscriptions();
 }

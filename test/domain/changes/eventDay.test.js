@@ -2,7 +2,7 @@
 import { draftEvent } from '../../../dev/samples/draftEvent.js';
 import { checkIn, markLate, reEnter, withdraw } from '../../../src/domain/changes/attendance.js';
 import { penChanges } from '../../../src/domain/changes/moves.js';
-import { completePlan } from '../../../src/domain/changes/plan.js';
+import { completePlan, replan } from '../../../src/domain/changes/plan.js';
 import {
   addToRoster,
   enrol,
@@ -20,14 +20,14 @@ import { completeHand } from '../../../src/domain/scoring/hand.js';
 import { roomLayout } from '../../../src/domain/seating/layout.js';
 import { eventStandings, missedRound } from '../../../src/domain/standings/event.js';
 import {
-  expectLegalRounds,
-  getIds,
   createPlannedEvent,
-  playRounds,
+  expectLegalRounds,
   FAST_PLANNING,
-  seatUpcomingRound,
+  getIds,
   getTableSizes,
+  playRounds,
   printAllSlips,
+  seatUpcomingRound,
 } from '../../support/eventSteps.js';
 
 const ROTATIONS = ['fixed', 'variety'];
@@ -183,3 +183,25 @@ test.each([1, 2])(
     expect(eventStandings(event)).toEqual(eventStandings(won));
   },
 );
+
+test.each([1, 2, 3, 4, 5])(
+  'a redraw with a stationary player in seat D leaves no table of two (seed %i)',
+  async (seed) => {
+    const played = await playRounds(draftEvent({ players: 10, rotation: 'fixed', seed }), 1);
+    const [leaverId, , , stationaryId] = tableOf(played.rounds[0], 1).playerIds;
+    const event = withdraw(setStationary(played, stationaryId, { stationary: true }), leaverId);
+    expect(getTableSizes((await replan(event)).rounds[1])).toEqual([3, 3, 3]);
+  },
+);
+
+test('a replan seats everyone when a later round has fewer tables', async () => {
+  const planned = await createPlannedEvent({ players: 28, roundCount: 2 });
+  const enrolled = enrol(planned, [{ name: 'Sam Stone' }]);
+  const substituteId = enrolled.players.at(-1).id;
+  const covered = substitute(enrolled, {
+    playerId: planned.players[0].id,
+    substituteId,
+    number: 2,
+  });
+  expectLegalRounds(await replan(reEnter(covered, substituteId), FAST_PLANNING));
+});

@@ -4,7 +4,7 @@ import { SEATS, tablesOf } from '../../event/tables.js';
 import { shuffled } from '../../random.js';
 import { chairAt, seatsFrom, tableAt } from '../chairs.js';
 import { exchange, forEachPair, pickFrom } from '../lists.js';
-import { layRoutes, moveOn, withStationaryHome } from './routes.js';
+import { applySeatConstraints, layRoutes, moveOn, withStationaryHome } from './routes.js';
 
 const TRIES_TO_KEEP_APART = 1500;
 const REDRAW_SEAT_BUDGET = 60_000;
@@ -67,7 +67,7 @@ function* minimizeMeetings(pairs, opening, context, maxAttempts) {
 /** A draw. One made during the day avoids, as far as it quickly can, pairs who have already met. */
 function* drawOpening(event, context) {
   const [first] = context.lineups;
-  const drawn = withStationaryHome(draw(first, context.random), context.routes);
+  const drawn = applySeatConstraints(draw(first, context.random), context.routes);
   const previousPairs = [];
   for (const round of event.rounds.slice(0, first.number - 1)) {
     for (const { playerIds } of tablesOf(round))

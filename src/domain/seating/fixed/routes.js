@@ -63,6 +63,14 @@ function fillTablesOfTwo(chairs, { kept }) {
   });
 }
 
+/** Moves stationary players to their chairs, then refills any table left with two players. */
+export function applySeatConstraints(chairs, routes) {
+  const constrained = withStationaryHome(chairs, routes);
+  const hasMultipleEmptyChairs = chairs.indexOf(null) !== chairs.lastIndexOf(null);
+  if (hasMultipleEmptyChairs) fillTablesOfTwo(constrained, routes);
+  return constrained;
+}
+
 /** Everyone moves; then whoever is back takes the chair of someone who is going out. */
 export function moveOn(chairs, playerIds, routes) {
   const unseated = new Set(playerIds);
@@ -73,7 +81,5 @@ export function moveOn(chairs, playerIds, routes) {
     else if (playerId !== null) vacated.push(routes.leadsTo[chair]);
   });
   for (const playerId of unseated) moved[vacated.shift()] = playerId;
-  const settled = withStationaryHome(moved, routes);
-  if (chairs.length - playerIds.length > 1) fillTablesOfTwo(settled, routes);
-  return settled;
+  return applySeatConstraints(moved, routes);
 }
