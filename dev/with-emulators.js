@@ -11,7 +11,7 @@ const firebase = spawn(
   [
     ...(command ? ['emulators:exec', command] : ['emulators:start']),
     ...['--config', 'dev/firebase.json', '--project', PROJECT_ID],
-    ...['--only', 'auth,firestore,functions'],
+    ...['--only', 'auth,firestore,functions', '--log-verbosity', 'QUIET'],
   ],
   {
     stdio: 'inherit',

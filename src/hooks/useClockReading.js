@@ -8,11 +8,11 @@ export function useClockReading(round, read) {
   const subscribe = useCallback(
     (onTick) => {
       let timer;
-      const tick = () => {
+      const scheduleTick = () => {
         onTick();
-        timer = setTimeout(tick, ((((startedAt - Date.now()) % 1000) + 999) % 1000) + 1);
+        timer = setTimeout(scheduleTick, ((((startedAt - Date.now()) % 1000) + 999) % 1000) + 1);
       };
-      if (startedAt !== null) tick();
+      if (startedAt !== null) scheduleTick();
       return () => clearTimeout(timer);
     },
     [startedAt],

@@ -7,6 +7,7 @@ import {
   createEventWithPlayers,
   enterScores,
   expectText,
+  printDocument,
   uploadFile,
 } from './support/steps.js';
 
@@ -61,7 +62,7 @@ test('a whole 42-player event requests only the app’s own files @phone', async
   await createEventWithPlayers(page, { names: madeUpNames(42) });
   for (const number of [1, 2, 3, 4]) {
     await clickButton(page, `Seat round ${number}`);
-    await clickButton(page, 'Print seating chart');
+    await printDocument(page, 'Print seating chart');
     await goToSection(page, 'Overview');
     await clickButton(page, 'Start the clock');
     await scoreEveryTable(page, 11);

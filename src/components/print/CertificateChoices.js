@@ -26,7 +26,7 @@ export const CertificateNames = () => {
   );
 };
 
-export const CertificateChoices = ({ event, choices, choose }) => {
+export const CertificateChoices = ({ event, choices, updateChoices }) => {
   const prizes = sidePrizes(event).map(({ title }) => title);
   return (
     <>
@@ -37,14 +37,14 @@ export const CertificateChoices = ({ event, choices, choose }) => {
         min={1}
         max={event.players.length}
         value={choices.places}
-        onChange={(places) => choose({ places })}
+        onChange={(places) => updateChoices({ places })}
       />
       {prizes.length > 0 && (
         <Checkbox
           label="Side prizes"
           hint={`${listOf(prizes, 3)}.`}
           value={choices.sidePrizes}
-          onChange={(value) => choose({ sidePrizes: value })}
+          onChange={(value) => updateChoices({ sidePrizes: value })}
         />
       )}
       <CertificateNames />

@@ -89,7 +89,7 @@ export const DocumentChoices = ({ kind, ...form }) => (
         key={field}
         {...groupProps}
         value={form.choices[field]}
-        onChange={(value) => form.choose({ [field]: value })}
+        onChange={(value) => form.updateChoices({ [field]: value })}
       />
     ))}
     {kind === 'playerSlips' && <SlipChoices {...form} />}

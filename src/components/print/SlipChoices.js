@@ -7,7 +7,7 @@ import { SearchField } from '../common/TextField';
 
 const MATCHES_SHOWN = 4;
 
-export const SlipChoices = ({ event, choices: { players }, choose }) => {
+export const SlipChoices = ({ event, choices: { players }, updateChoices }) => {
   const [query, setQuery] = useState('');
   const everyone = getSlipPlayers(event, 'all');
   const changed = getSlipPlayers(event, 'changed').map(({ id }) => displayName(event, id));
@@ -35,7 +35,7 @@ export const SlipChoices = ({ event, choices: { players }, choose }) => {
         value={isOne ? 'one' : players}
         onChange={(value) => {
           setQuery('');
-          choose({ players: value === 'one' ? [everyone[0].id] : value });
+          updateChoices({ players: value === 'one' ? [everyone[0].id] : value });
         }}
       />
       {isOne && (
@@ -47,7 +47,7 @@ export const SlipChoices = ({ event, choices: { players }, choose }) => {
             options={matches.map(({ id }) => ({ value: id, label: displayName(event, id) }))}
             hint={matches.length === 0 ? 'Nobody playing has that name or number.' : undefined}
             value={players[0]}
-            onChange={(id) => choose({ players: [id] })}
+            onChange={(id) => updateChoices({ players: [id] })}
           />
         </>
       )}

@@ -16,7 +16,7 @@ export function layOutLivePoster(event, { live, ...options }) {
     };
   }
   const box = { width: sheet.width - 20, height: 14 };
-  const draw = () =>
+  const renderPoster = () =>
     html`<div class="poster stack">
       ${rose(20)} ${fit(event.name, box, 7.5, { look: 'strong' })}
       <h1>Follow the day on your phone</h1>
@@ -28,7 +28,7 @@ export function layOutLivePoster(event, { live, ...options }) {
       <b class="stamp">Event code ${live.code}</b>
       ${fit(live.url, box, sheet.em, { look: 'quiet' })}
     </div>`;
-  return { title, sheet, styles, pages: [{ draw }] };
+  return { title, sheet, styles, pages: [{ draw: renderPoster }] };
 }
 
 const styles = html`<style>

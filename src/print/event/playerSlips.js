@@ -15,17 +15,17 @@ export function layOutPlayerSlips(event, options) {
   const headerHeight = 3.1 * em + 2;
   const fixedHeight = headerHeight + headHeight(em) + 0.5;
   const rowCount = event.rounds.length + 1;
-  const leastHeight = fixedHeight + rowCount * WRITING_ROW;
+  const minHeight = fixedHeight + rowCount * WRITING_ROW;
   // Use three columns when a slip is taller than half the page.
-  const across = leastHeight > sheet.height / 2 && !options.largePrint ? 3 : 2;
-  const columnEm = across === 3 ? 0.9 * em : em;
+  const columnCount = minHeight > sheet.height / 2 && !options.largePrint ? 3 : 2;
+  const columnEm = columnCount === 3 ? 0.9 * em : em;
   const columns = [
     createRoundColumn(columnEm),
     ...createSeatColumns(event, columnEm),
     { label: 'My score' },
   ];
 
-  function draw({ id, name, number = WRITING_LINE }, box) {
+  function renderSlip({ id, name, number = WRITING_LINE }, box) {
     const nameBox = { width: box.width, height: 2 * em };
     const captionBox = { width: box.width - 4.4 * em, height: 1.2 * em };
     return html`<div class="slip" style="height:${mm(headerHeight)}">
@@ -47,7 +47,13 @@ export function layOutPlayerSlips(event, options) {
     title,
     sheet,
     styles,
-    pages: cutOutPages(sheet, { footer: title, items, across, leastHeight, draw }),
+    pages: cutOutPages(sheet, {
+      footer: title,
+      items,
+      across: columnCount,
+      leastHeight: minHeight,
+      draw: renderSlip,
+    }),
   };
 }
 

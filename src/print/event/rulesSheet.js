@@ -86,7 +86,7 @@ export function layOutRulesSheet(event, options) {
             <dd>${text}</dd>
           </dl>`,
       )}`;
-  const draw = () =>
+  const renderRules = () =>
     html`<div
       class="rules"
       style="font-size:${mm(em)};height:${mm(sheet.height - mastheadHeight(sheet.em) - 2)}"
@@ -94,7 +94,7 @@ export function layOutRulesSheet(event, options) {
       ${Object.entries(getSections(event)).map(renderSection)}
       <div class="list">${renderExamples(event, sheet.width, em)}</div>
     </div>`;
-  return { title: 'Rules sheet', sheet, styles, pages: [headedPage(sheet, heading, draw)] };
+  return { title: 'Rules sheet', sheet, styles, pages: [headedPage(sheet, heading, renderRules)] };
 }
 
 const styles = html`<style>

@@ -41,7 +41,7 @@ function layOutPlayerCards(event, rounds, sheet) {
     );
   }
 
-  function draw({ id, name = NAME_LINE, number = WRITING_LINE }, box) {
+  function renderCard({ id, name = NAME_LINE, number = WRITING_LINE }, box) {
     const rowHeight = Math.min(2 * WRITING_ROW, (box.height - fixedHeight) / rounds.length);
     return [
       masthead({ caption: getCaption(id), title: name, stamp: html`No. ${number}` }, box),
@@ -50,12 +50,12 @@ function layOutPlayerCards(event, rounds, sheet) {
     ];
   }
 
-  const leastHeight = fixedHeight + rounds.length * (WRITING_ROW + 0.5);
+  const minHeight = fixedHeight + rounds.length * (WRITING_ROW + 0.5);
   return cutOutPages(sheet, {
     footer: 'Score cards',
     items: getRoundPlayers(event, rounds),
-    leastHeight,
-    draw,
+    leastHeight: minHeight,
+    draw: renderCard,
   });
 }
 

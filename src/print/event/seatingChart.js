@@ -54,16 +54,18 @@ function layOutByTable(event, round, sheet) {
       >
     </li>`;
   }
-  const box = ({ title, look, seats }) =>
+  const renderBox = ({ title, look, seats }) =>
     html`<article class="${look}" style="width:${mm(width)}">
       <h2>${title}</h2>
       <ul>
         ${seats.map(renderSeat)}
       </ul>
     </article>`;
-  const draw = (group) =>
-    html`<div class="chart" style="font-size:${mm(em)}">${group.map(box)}</div>`;
-  return inGroupsOf(perPage, boxes).map((group) => headedPage(sheet, heading, () => draw(group)));
+  const renderChart = (group) =>
+    html`<div class="chart" style="font-size:${mm(em)}">${group.map(renderBox)}</div>`;
+  return inGroupsOf(perPage, boxes).map((group) =>
+    headedPage(sheet, heading, () => renderChart(group)),
+  );
 }
 
 const createRoundSeatColumn = (event, round, width) => ({

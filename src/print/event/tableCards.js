@@ -93,7 +93,7 @@ export function layOutTableCards(event, rounds, sheet, isNamed) {
   const columns = createPlayerColumns(event, sheet);
   const rules = renderRulesNote(event, sheet);
 
-  function draw(card, box) {
+  function renderCard(card, box) {
     const rowHeight = Math.min(MAX_ROW_HEIGHT, (box.height - fixedHeight) / rowCount);
     const heading = {
       caption: eventCaption(event),
@@ -115,7 +115,7 @@ export function layOutTableCards(event, rounds, sheet, isNamed) {
       getTableNumbers(event, round).map((table) => ({ round, table, named: isNamed(round) })),
     ),
     leastHeight: fixedHeight + rowCount * (WRITING_ROW + 2),
-    draw,
+    draw: renderCard,
   });
 }
 

@@ -30,7 +30,7 @@ export function layOutTableTents(event, options) {
       <p>Event code <b>${live.code}</b></p>
     </aside>`;
 
-  function draw(table) {
+  function renderTent(table) {
     const renderMove = ({ seat, to }) =>
       html`<p>${seatTile(event, seat)} ${to === table ? 'stays here' : `to table ${to}`}</p>`;
     const moves = getConstantMoves(event, table);
@@ -49,7 +49,9 @@ export function layOutTableTents(event, options) {
 
   const tables = [...new Set(event.rounds.flatMap((round) => getTableNumbers(event, round)))];
   tables.sort((first, second) => first - second);
-  const pages = (tables.length > 0 ? tables : [null]).map((table) => ({ draw: () => draw(table) }));
+  const pages = (tables.length > 0 ? tables : [null]).map((table) => ({
+    draw: () => renderTent(table),
+  }));
   return { title: 'Table tents', sheet, styles, pages };
 }
 

@@ -49,12 +49,16 @@ function linesNeeded(words, measure) {
   return lines;
 }
 
-function sizeToFit(text, { width, height }, wanted) {
-  const onOneLine = Math.min(wanted, width / emsOf(text), height / LEADING);
-  if (onOneLine >= wanted * 0.88) return onOneLine;
+function getFittingSize(text, { width, height }, preferredSize) {
+  const onOneLine = Math.min(preferredSize, width / emsOf(text), height / LEADING);
+  if (onOneLine >= preferredSize * 0.88) return onOneLine;
   const words = text.split(' ').map(emsOf);
   const longest = Math.min(Math.max(...words), LONGEST_UNBROKEN_EMS);
-  for (let size = Math.min(wanted, width / (longest + 0.01)); size > onOneLine; size *= 0.96) {
+  for (
+    let size = Math.min(preferredSize, width / (longest + 0.01));
+    size > onOneLine;
+    size *= 0.96
+  ) {
     if (linesNeeded(words, width / size) * size * LEADING <= height) return size;
   }
   return onOneLine;
@@ -65,7 +69,7 @@ function sizeToFit(text, { width, height }, wanted) {
  * `marked` is the same text with its own emphasis.
  */
 export function fit(text, box, size, { look, marked = text } = {}) {
-  const style = `font-size:${mm(sizeToFit(String(text), box, size))}`;
+  const style = `font-size:${mm(getFittingSize(String(text), box, size))}`;
   return html`<p class="${look}" style="${style}"><bdi>${marked}</bdi></p>`;
 }
 

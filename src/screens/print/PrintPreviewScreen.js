@@ -30,17 +30,19 @@ const Preview = ({ event, kind }) => {
   const paperName = usePaperName();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const [choices, setChoices] = useState(() => getDefaultChoices(kind, event));
-  const choose = (fields) => setChoices({ ...choices, ...fields });
+  const updateChoices = (fields) => setChoices({ ...choices, ...fields });
   // Reset selections that a reprint or a lower `roundCount` has invalidated.
   if (choices.players === 'changed' && playersWithStaleSlips(event).length === 0)
-    choose({ players: 'all' });
-  if (choices.round > event.roundCount) choose({ round: 'all' });
+    updateChoices({ players: 'all' });
+  if (choices.round > event.roundCount) updateChoices({ round: 'all' });
   const { printout, error, retry } = usePrintout(event, kind, choices);
 
   const { title, showsRules } = CATALOGUE[kind];
   const length = printout ? countOf(printout.pageCount, 'page') : 'Getting ready…';
   const ruleSet = showsRules && <RuleSetRow event={event} />;
-  const form = <DocumentChoices kind={kind} event={event} choices={choices} choose={choose} />;
+  const form = (
+    <DocumentChoices kind={kind} event={event} choices={choices} updateChoices={updateChoices} />
+  );
   const toolbar = (
     <>
       <Row>

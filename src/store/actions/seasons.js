@@ -55,8 +55,8 @@ export const addSeasonMembers = reported(async (seasonId, entries) => {
 
 export const removeSeasonMember = reported((seasonId, { clubPlayerId, name, attended }) => {
   saveSeason(removeMember(findSeason(seasonId), clubPlayerId, attended > 0));
-  const run = () => addSeasonMembers(seasonId, [{ name, clubPlayerId }]);
-  notifyOnceSaved(`${name} left the season`, { label: 'Undo', run });
+  const rejoinSeason = () => addSeasonMembers(seasonId, [{ name, clubPlayerId }]);
+  notifyOnceSaved(`${name} left the season`, { label: 'Undo', run: rejoinSeason });
 });
 
 export const setSeasonEnded = reported((seasonId, ended) => {

@@ -140,7 +140,7 @@ describe('comings and goings', () => {
 });
 
 describe('a substitute', () => {
-  async function covering(cover) {
+  async function addSubstituteCover(cover) {
     const played = await playRounds(draftEvent({ players: 14 }), 1);
     const joined = enrol(played, NELL);
     const ids = { playerId: played.players[0].id, substituteId: joined.players.at(-1).id };
@@ -148,7 +148,7 @@ describe('a substitute', () => {
   }
 
   test('for the rest of the day withdraws the player and moves nobody else', async () => {
-    const { played, event, playerId, substituteId } = await covering({
+    const { played, event, playerId, substituteId } = await addSubstituteCover({
       number: 2,
       forTheRest: true,
     });
@@ -158,7 +158,10 @@ describe('a substitute', () => {
   });
 
   test('from a later round leaves the player their seats until then, even in a new plan', async () => {
-    const { event, playerId, substituteId } = await covering({ number: 3, forTheRest: true });
+    const { event, playerId, substituteId } = await addSubstituteCover({
+      number: 3,
+      forTheRest: true,
+    });
     const replanned = await replan(event, FAST_PLANNING);
     expect(getRoundsWithPlayer(replanned, playerId)).toEqual([1, 2]);
     expect(getRoundsWithPlayer(replanned, substituteId)).toEqual([3, 4]);
@@ -166,7 +169,7 @@ describe('a substitute', () => {
   });
 
   test('for one later round survives a new plan, and can be cancelled', async () => {
-    const { played, event, playerId, substituteId } = await covering({ number: 3 });
+    const { played, event, playerId, substituteId } = await addSubstituteCover({ number: 3 });
     const replanned = await replan(event, FAST_PLANNING);
     expect(getRoundsWithPlayer(replanned, playerId)).toEqual([1, 2, 4]);
     expect(getRoundsWithPlayer(replanned, substituteId)).toEqual([3]);
@@ -174,7 +177,7 @@ describe('a substitute', () => {
   });
 
   test('can’t take over a round that the player has scored in', async () => {
-    await expect(covering({ number: 1 })).rejects.toThrow('no unscored seat in round 1');
+    await expect(addSubstituteCover({ number: 1 })).rejects.toThrow('no unscored seat in round 1');
   });
 });
 

@@ -76,5 +76,15 @@ export const createUpload = (name, content) => ({
   buffer: Buffer.from(content),
 });
 
-export const getPrintedDocument = (page) =>
-  page.frameLocator('iframe[name=printout]').locator('body');
+/** Clicks the button `name`, waits until printing ends, and returns the printed document's body. */
+export async function printDocument(page, name) {
+  await page.evaluate(() => {
+    window.hasPrinted = false;
+    const watchFrame = ({ target }) =>
+      target.contentWindow?.addEventListener('afterprint', () => (window.hasPrinted = true));
+    document.addEventListener('load', watchFrame, true);
+  });
+  await clickButton(page, name);
+  await page.waitForFunction(() => window.hasPrinted);
+  return page.frameLocator('iframe[name=printout]').locator('body');
+}
