@@ -1,5 +1,6 @@
 import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon';
 import { View } from 'react-native';
+import { useTextScale } from '../../hooks/useLayout';
 import { OUTLINE, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { Button, IconButton } from './Button';
 import { Row, Stack, useContentWidth, useIsNarrow } from './Layout';
