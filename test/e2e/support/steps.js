@@ -76,14 +76,18 @@ export const createUpload = (name, content) => ({
   buffer: Buffer.from(content),
 });
 
-/** Clicks the button `name`, waits until printing ends, and returns the printed document's body. */
+// Runs in the page. Playwright cannot close the print dialog, which would block later input.
+function mockFramePrinting() {
+  window.hasPrinted = false;
+  function mockPrint({ target }) {
+    if (target.contentWindow) target.contentWindow.print = () => (window.hasPrinted = true);
+  }
+  document.addEventListener('load', mockPrint, true);
+}
+
+/** Clicks the button `name`, waits for the `print()` call, and returns the document's body. */
 export async function printDocument(page, name) {
-  await page.evaluate(() => {
-    window.hasPrinted = false;
-    const watchFrame = ({ target }) =>
-      target.contentWindow?.addEventListener('afterprint', () => (window.hasPrinted = true));
-    document.addEventListener('load', watchFrame, true);
-  });
+  await page.evaluate(mockFramePrinting);
   await clickButton(page, name);
   await page.waitForFunction(() => window.hasPrinted);
   return page.frameLocator('iframe[name=printout]').locator('body');
