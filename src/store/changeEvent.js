@@ -55,9 +55,13 @@ function clearStaleUndoNotice(undoSteps) {
  * - `label` says what was done, in History and beside Undo; `quiet` keeps it to History.
  * - `undoable: false` is for the clock, messages and the like. Such an `apply` is also run on
  *   earlier states, so it must be synchronous and take any time or id from outside.
+ * - `onCommit` runs in the same tick as the change, so its state updates share one render.
  * - `onUndo` runs after the change is undone.
  */
-export async function changeEvent(eventId, { name, label, apply, undoable = true, quiet, onUndo }) {
+export async function changeEvent(
+  eventId,
+  { name, label, apply, undoable = true, quiet, onCommit, onUndo },
+) {
   try {
     requireLeading();
     let before;
@@ -72,6 +76,7 @@ export async function changeEvent(eventId, { name, label, apply, undoable = true
     const earlier = openedOf(eventId).undoSteps;
     const undoSteps = undoable ? [...earlier, step].slice(-UNDO_DEPTH) : carryInto(earlier, apply);
     const after = commit(before, changed, { name, label, undoSteps });
+    onCommit?.();
     const undoAction = { label: 'Undo', stepId: step.id, run: () => undo(eventId, step.id) };
     if (label && !quiet) notifyOnceSaved(label, undoable ? undoAction : undefined);
     else clearStaleUndoNotice(undoSteps);

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 import { describePlace } from '../../domain/changes/moves.js';
 import { samePlace } from '../../domain/changes/places.js';
@@ -22,8 +22,16 @@ function describeSeat(event, round, player) {
   return `No. ${player.number}${round.repairs.some(({ playerId }) => playerId === player.id) ? ' · Moved' : ''}`;
 }
 
-/** One seat, sit-out or empty chair. `seat` has no `playerId` when the chair is empty. */
-export const SeatCell = ({ event, round, seat, drag, isHighlighted, onPress }) => {
+// Takes primitive props, so that a change to the event re-renders only the seats it affects.
+const SeatButton = memo(function SeatButton({
+  seat,
+  name,
+  detail,
+  location,
+  seatLabels,
+  drag,
+  isHighlighted,
+}) {
   const styles = useStyles();
   const view = useRef(null);
   const isDragged = useStore(
@@ -31,22 +39,31 @@ export const SeatCell = ({ event, round, seat, drag, isHighlighted, onPress }) =
     ({ source, target }) => isSameSeat(source, seat) || isSameSeat(target, seat),
   );
   useEffect(() => drag.registerSeat(view.current, seat), [drag, seat]);
-  const player = playerOf(event, seat.playerId);
-  const name = player ? displayName(event, player.id) : 'Empty seat';
   return (
     <Touchable
       ref={view}
-      label={`${name}, ${describePlace(event, seat)}`}
-      onPress={() => !drag.isActive() && onPress(seat)}
+      label={`${name}, ${location}`}
+      onPress={() => drag.pressSeat(seat)}
       style={[styles.seat, (isHighlighted || isDragged) && styles.highlighted]}
     >
-      {seat.seat && <SeatTile seat={seat.seat} labels={event.seatLabels} />}
-      <Labelled
-        title={name}
-        tone={player ? 'ink' : 'muted'}
-        detail={player && describeSeat(event, round, player)}
-      />
+      {seat.seat && <SeatTile seat={seat.seat} labels={seatLabels} />}
+      <Labelled title={name} tone={seat.playerId ? 'ink' : 'muted'} detail={detail} />
     </Touchable>
+  );
+});
+
+/** One seat, sit-out or empty chair. `seat` has no `playerId` when the chair is empty. */
+export const SeatCell = ({ event, round, seat, ...props }) => {
+  const player = playerOf(event, seat.playerId);
+  return (
+    <SeatButton
+      seat={seat}
+      name={player ? displayName(event, player.id) : 'Empty seat'}
+      detail={player && describeSeat(event, round, player)}
+      location={describePlace(event, seat)}
+      seatLabels={event.seatLabels}
+      {...props}
+    />
   );
 };
 

@@ -23,11 +23,11 @@ const DragLabel = ({ pointer, name }) => {
 };
 
 /** `drag` is from `createSeatDrag`. Calls `onSwap(source, target)` when a seat is dropped on another. */
-export const SeatDragArea = ({ event, drag, onSwap, children }) => {
+export const SeatDragArea = ({ event, drag, onSwap, onPressSeat, children }) => {
   const styles = useStyles();
   const { store, gesture, pointer, isActive, setContainer } = drag;
   const source = useStore(store, (state) => state.source);
-  useEffect(() => store.setState({ onSwap }), [store, onSwap]);
+  useEffect(() => store.setState({ onSwap, onPressSeat }), [store, onSwap, onPressSeat]);
   useEffect(() => blockTouchScrollWhile(isActive), [isActive]);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

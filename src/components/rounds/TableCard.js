@@ -38,15 +38,7 @@ const CardStatus = ({ round, table }) => {
 };
 
 /** One table of `round`, or its sit-outs when `group.table` is null. */
-export const TableCard = ({
-  event,
-  round,
-  group,
-  drag,
-  isHighlighted,
-  onPressSeat,
-  onPressTable,
-}) => {
+export const TableCard = ({ event, round, group, drag, isHighlighted, onPressTable }) => {
   const { table } = group;
   const seats = useMemo(
     () =>
@@ -80,7 +72,6 @@ export const TableCard = ({
               seat={seat}
               drag={drag}
               isHighlighted={isHighlighted(seat)}
-              onPress={onPressSeat}
             />
           </View>
         ))}

@@ -18,7 +18,16 @@ function getSeatGroups(round) {
 }
 
 /** The round's tables, filtered by `query`, with drag-to-swap. */
-export const TableGrid = ({ event, round, query, selectedSeat, header, onSwap, ...handlers }) => {
+export const TableGrid = ({
+  event,
+  round,
+  query,
+  selectedSeat,
+  header,
+  onSwap,
+  onPressSeat,
+  onPressTable,
+}) => {
   const [drag] = useState(createSeatDrag);
   const isDragging = useStore(drag.store, ({ source }) => source !== null);
   const groups = useMemo(() => getSeatGroups(round), [round]);
@@ -26,7 +35,7 @@ export const TableGrid = ({ event, round, query, selectedSeat, header, onSwap, .
   const isMatch = ({ playerId }) => matchingIds.has(playerId);
   const isHighlighted = (seat) => isMatch(seat) || isSameSeat(seat, selectedSeat);
   return (
-    <SeatDragArea event={event} drag={drag} onSwap={onSwap}>
+    <SeatDragArea event={event} drag={drag} onSwap={onSwap} onPressSeat={onPressSeat}>
       <GridList
         minWidth={320}
         data={query ? groups.filter(({ seats }) => seats.some(isMatch)) : groups}
@@ -39,7 +48,7 @@ export const TableGrid = ({ event, round, query, selectedSeat, header, onSwap, .
             group={group}
             drag={drag}
             isHighlighted={isHighlighted}
-            {...handlers}
+            onPressTable={onPressTable}
           />
         )}
         header={header}

@@ -16,10 +16,15 @@ const containsPoint = (box, { x, y }) =>
 
 /**
  * Drag-to-swap controller. One pan gesture covers the whole list, and mounted seats are measured
- * when it starts. `store` holds the `source` and `target` seats and the `onSwap` callback.
+ * when it starts. `store` holds the `source` and `target` seats and the current callbacks.
  */
 export function createSeatDrag() {
-  const store = createStore(() => ({ source: null, target: null, onSwap: null }));
+  const store = createStore(() => ({
+    source: null,
+    target: null,
+    onSwap: null,
+    onPressSeat: null,
+  }));
   const pointer = makeMutable({ x: 0, y: 0 });
   const seatsByView = new Map();
   let container = null;
@@ -79,6 +84,9 @@ export function createSeatDrag() {
     gesture,
     pointer,
     isActive: () => isActive,
+    pressSeat(seat) {
+      if (!isActive) store.getState().onPressSeat(seat);
+    },
     setContainer(view) {
       container = view;
     },

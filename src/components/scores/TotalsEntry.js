@@ -42,7 +42,12 @@ export const TotalsEntry = ({ event, round, table, extras, onSaved }) => {
     })),
   );
 
-  async function saveScores() {
+  function finishEntry() {
+    clearDraft();
+    onSaved();
+  }
+
+  function saveScores() {
     setSubmitted(true);
     if (scores.some(scoreProblem)) return;
     if (!card && scores.every(({ points }) => points === null)) {
@@ -51,13 +56,8 @@ export const TotalsEntry = ({ event, round, table, extras, onSaved }) => {
     }
     const isUnchanged =
       !card?.partial && rows.every(({ saved, score }) => isSameScore(saved, score));
-    if (
-      !isUnchanged &&
-      !(await submitTableTotals(event.id, { round: round.number, table, scores }))
-    )
-      return;
-    clearDraft();
-    onSaved();
+    if (isUnchanged) finishEntry();
+    else submitTableTotals(event.id, { round: round.number, table, scores }, finishEntry);
   }
 
   const { bindInput, pressKey } = useScoreFields(fieldsByRow.flat(), saveScores);

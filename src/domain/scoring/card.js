@@ -7,16 +7,15 @@ export const hasHands = (card) => card?.hands?.length > 0;
 
 export function sumHands(hands, playerIds, rules) {
   const completeRules = fullRules(rules);
-  const points = {};
-  const winCounts = playerIds.map(() => 0);
-  for (const id of playerIds) points[id] = 0;
+  const points = playerIds.map(() => 0);
+  const winCounts = [...points];
   for (const hand of hands) {
     addHandPoints(points, hand, playerIds, completeRules);
     if (isWin(hand)) winCounts[playerIds.indexOf(hand.winnerId)] += 1;
   }
   return playerIds.map((playerId, index) => ({
     playerId,
-    points: points[playerId],
+    points: points[index],
     mahjonggs: winCounts[index],
   }));
 }

@@ -17,29 +17,37 @@ const earnsJokerless = (hand) => hand.jokerless && !hand.singlesAndPairs;
 const throwerPenalty = (hand, rules) => rules.throwerByExposures[hand.exposures ?? 0];
 
 function settlePayouts(points, hand, playerIds, rules) {
+  const winnerIndex = playerIds.indexOf(hand.winnerId);
+  const isSelfPick = hand.type === 'selfPick';
+  const throwerIndex = isSelfPick ? -1 : playerIds.indexOf(hand.throwerId);
   const value = hand.value * (earnsJokerless(hand) ? rules.jokerlessTimes : 1);
-  for (const id of playerIds) {
-    if (id === hand.winnerId) continue;
-    let owed = value * rules.othersTimes;
-    if (hand.type === 'selfPick') owed = value * rules.selfPickTimes;
-    else if (id === hand.throwerId) owed = value * rules.throwerTimes + throwerPenalty(hand, rules);
-    points[id] -= owed;
-    points[hand.winnerId] += owed;
+  const basePayment = value * (isSelfPick ? rules.selfPickTimes : rules.othersTimes);
+  for (let index = 0; index < points.length; index += 1) {
+    if (index === winnerIndex) continue;
+    const payment =
+      index === throwerIndex
+        ? value * rules.throwerTimes + throwerPenalty(hand, rules)
+        : basePayment;
+    points[index] -= payment;
+    points[winnerIndex] += payment;
   }
 }
 
-function awardPoints(points, hand, rules) {
-  points[hand.winnerId] += hand.value + (earnsJokerless(hand) ? rules.jokerlessBonus : 0);
-  if (hand.type === 'selfPick') points[hand.winnerId] += rules.selfPickBonus;
-  else points[hand.throwerId] -= throwerPenalty(hand, rules);
+function awardPoints(points, hand, playerIds, rules) {
+  const winnerIndex = playerIds.indexOf(hand.winnerId);
+  points[winnerIndex] += hand.value + (earnsJokerless(hand) ? rules.jokerlessBonus : 0);
+  if (hand.type === 'selfPick') points[winnerIndex] += rules.selfPickBonus;
+  else points[playerIds.indexOf(hand.throwerId)] -= throwerPenalty(hand, rules);
 }
 
-/** Adds one hand's result to `points`, which is keyed by player id. `rules` must be complete. */
+/** Adds one hand's result to `points`, an array parallel to `playerIds`. `rules` must be complete. */
 export function addHandPoints(points, hand, playerIds, rules) {
   if (!isWin(hand)) {
-    for (const id of playerIds) if (!hand.deadIds?.includes(id)) points[id] += rules[hand.type];
+    playerIds.forEach((id, index) => {
+      if (!hand.deadIds?.includes(id)) points[index] += rules[hand.type];
+    });
   } else if (rules.system === 'payouts') settlePayouts(points, hand, playerIds, rules);
-  else awardPoints(points, hand, rules);
+  else awardPoints(points, hand, playerIds, rules);
 }
 
 /**
@@ -48,10 +56,9 @@ export function addHandPoints(points, hand, playerIds, rules) {
  * // → { a: 100, b: -50, c: -50 }
  */
 export function scoreHand(hand, playerIds, rules) {
-  const points = {};
-  for (const id of playerIds) points[id] = 0;
+  const points = playerIds.map(() => 0);
   addHandPoints(points, hand, playerIds, fullRules(rules));
-  return points;
+  return Object.fromEntries(playerIds.map((id, index) => [id, points[index]]));
 }
 
 /** A whole hand from the answers given, without those that don't apply to its type. */

@@ -41,9 +41,9 @@ async function confirmScores(eventId, { round, table, scores, checkedScores = sc
   return confirmScores(eventId, { round, table, scores, checkedScores });
 }
 
-/** `card` is `{ round, table, scores }`. Returns the updated event, or null if not saved. */
-export async function submitTableTotals(eventId, card) {
-  return (await confirmScores(eventId, card)) ? saveTableTotals(eventId, card) : null;
+/** `card` is `{ round, table, scores }`. Calls `onCommit` only if the scores are saved. */
+export async function submitTableTotals(eventId, card, onCommit) {
+  if (await confirmScores(eventId, card)) await saveTableTotals(eventId, card, onCommit);
 }
 
 export const submitPlayerScore = reported(async (eventId, round, score) => {

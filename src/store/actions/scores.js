@@ -13,8 +13,9 @@ function savedLabel(eventId, number, table) {
 
 const nameIn = (eventId, playerId) => displayName(currentEvent(eventId), playerId);
 
-export const saveTableTotals = (eventId, { round, table, scores }) =>
+export const saveTableTotals = (eventId, { round, table, scores }, onCommit) =>
   changeEvent(eventId, {
+    onCommit,
     name: 'saveTotals',
     label: savedLabel(eventId, round, table),
     apply: (event) => entry.saveTotals(event, round, table, scores),
