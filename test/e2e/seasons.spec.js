@@ -1,9 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { draftEvent } from '../../dev/samples/draftEvent.js';
 import { playedSeason } from '../../dev/samples/playedSeason.js';
 import { madeUpNames } from '../../src/domain/event/madeUpNames.js';
 import { createClubPlayer } from '../../src/domain/season/create.js';
 import { createLeague } from '../support/scoredEvent.js';
-import { button, expect, field, seedDevice, test, visit } from './support/app.js';
+import { button, expect, field, goToSection, seedDevice, test, visit } from './support/app.js';
 import {
   clickButton,
   closeSheet,
@@ -12,6 +13,7 @@ import {
   getStandingsRow,
   getTopSheet,
   openTab,
+  printDocument,
   selectOption,
   uploadFile,
 } from './support/steps.js';
@@ -123,4 +125,34 @@ test('a player added to the first session of a season with members is a guest', 
   await clickButton(page, 'Add');
   await closeSheet(page);
   await expect(button(page, /^Abe Stone/)).toContainText('Guest');
+});
+
+test.describe('season standings from a session', () => {
+  test.beforeEach(async ({ page }) => {
+    const contents = createLeague([
+      { Ann: 30, Bev: 0, Cy: 0 },
+      { Ann: 55, Bev: 0, Cy: 0 },
+    ]);
+    await seedDevice(page, contents);
+    await visit(page, `/events/${contents.events[1].id}/standings`);
+    await selectOption(page, 'Season');
+    await button(page, /Ann Played 2 of 2/).waitFor();
+  });
+
+  test('are exported', async ({ page }) => {
+    expect(readFileSync(await downloadFile(page, 'Export CSV'), 'utf8')).toContain(
+      '1,Ann,30,55,85,42.5,2',
+    );
+  });
+
+  test('are printed', async ({ page }) => {
+    await expect(await printDocument(page, 'Print standings')).toContainText('42.5');
+  });
+
+  test('are shown on the wall board', async ({ page }) => {
+    await goToSection(page, 'Wall board');
+    await selectOption(page, 'Season');
+    await clickButton(page, 'Show board full screen');
+    await expectText(page, '42.5');
+  });
 });

@@ -17,12 +17,15 @@ const STATE_NAMES = { draft: 'Draft', running: 'Running', finished: 'Finished' }
 export const formatShortDay = (day) =>
   formatDay(day, day.slice(0, 4) === dayOf(new Date()).slice(0, 4) ? 'MMM d' : 'MMM d, yyyy');
 
+// A non-breaking space keeps a title such as "League, session 8" from wrapping before its number.
+const attachTrailingNumber = (title) => title.replace(/ (\d+)$/, '\u00a0$1');
+
 /** The card that events and seasons share. Its children are pills. */
 export const SummaryCard = ({ title, stamp, live, line, progress, onPress, children }) => (
   <Card onPress={onPress} style={styles.card}>
     <Row wrap spread>
       <Text variant="heading" style={styles.title}>
-        {title}
+        {attachTrailingNumber(title)}
       </Text>
       <Stamp label={stamp} green={live} tilted />
     </Row>
