@@ -42,7 +42,7 @@ function useEventWhileFocused(eventId) {
   return { event: focused ? latest : seen, error };
 }
 
-function placeInEvent(name, event) {
+function getEventScreenContext(name, event) {
   const onRail = name in SECTIONS;
   if (!event) return { onRail, banners };
   // The overview has the event's name as its title, and a clock of its own.
@@ -69,11 +69,11 @@ function eventScreen({ name, title, component }) {
     const buried = useNavigationState(
       ({ index, routes }) => index - routes.findIndex(({ key }) => key === route.key) > KEPT_DEPTH,
     );
-    const place = useMemo(() => placeInEvent(name, event), [event]);
+    const screenContext = useMemo(() => getEventScreenContext(name, event), [event]);
 
     if (buried) return null;
     return (
-      <ScreenPlace value={place}>
+      <ScreenPlace value={screenContext}>
         {event ? (
           <Content key={eventId} event={event} route={route} navigation={navigation} />
         ) : (
@@ -86,7 +86,7 @@ function eventScreen({ name, title, component }) {
 
 export function placedScreen(entry) {
   if (entry.path.includes(':eventId')) return eventScreen(entry);
-  const place = {
+  const screenContext = {
     isTab: Boolean(entry.tab),
     onRail: Boolean(entry.tab),
     banners,
@@ -94,7 +94,7 @@ export function placedScreen(entry) {
   };
   return function PlacedScreen(props) {
     return (
-      <ScreenPlace value={place}>
+      <ScreenPlace value={screenContext}>
         <entry.component {...props} />
       </ScreenPlace>
     );

@@ -6,6 +6,7 @@ import {
   HAND_TYPES,
   handProblem,
   isWin,
+  NO_WINNER_TYPES,
   scoreHand,
 } from '../../domain/scoring/hand.js';
 import { upTo } from '../../domain/seating/lists.js';
@@ -34,7 +35,7 @@ const EXPOSURE_OPTIONS = upTo(5).map((count) => ({
   label: String(count),
   name: countOf(count, 'exposure'),
 }));
-const NO_WINNER_OPTIONS = ['wallGame', 'unfinished'].map((type) => ({
+const NO_WINNER_OPTIONS = NO_WINNER_TYPES.map((type) => ({
   value: type,
   label: HAND_TYPES[type],
 }));

@@ -4,7 +4,7 @@ import { displayName } from '../../domain/event/players.js';
 import { cardOf, nextOwedTable } from '../../domain/event/tables.js';
 import { describeHand } from '../../domain/scoring/describe.js';
 import { playersOnCard, scoresAt } from '../../domain/scoring/entry.js';
-import { HAND_TYPES } from '../../domain/scoring/hand.js';
+import { HAND_TYPES, NO_WINNER_TYPES } from '../../domain/scoring/hand.js';
 import { countOf } from '../../domain/text.js';
 import { submitTableHands } from '../../store/actions/scoreEntry';
 import { radius, space } from '../../theme';
@@ -82,7 +82,7 @@ export const HandsEntry = ({ event, round, table, extras, onSaved }) => {
         </Card>
       ))}
       <Grid minWidth={120} most={2} gap="sm">
-        {['wallGame', 'unfinished'].map((type) => (
+        {NO_WINNER_TYPES.map((type) => (
           <Button
             key={type}
             variant="outline"

@@ -1,18 +1,19 @@
-import { useTextScale } from '../../hooks/useLayout';
 import { Row } from '../common/Layout';
 import { Text } from '../common/Text';
+import { useScoreInputWidth } from './ScoreInput';
 
 export const ScoreHeadings = () => {
-  const scale = Math.min(useTextScale(), 1.6);
+  const pointsWidth = useScoreInputWidth('points');
+  const mahjonggsWidth = useScoreInputWidth('mahjonggs');
   return (
     <Row aria-hidden>
       <Text variant="label" tone="muted" grow>
         Player
       </Text>
-      <Text variant="label" tone="muted" align="center" style={{ minWidth: 96 * scale }}>
+      <Text variant="label" tone="muted" align="center" style={{ minWidth: pointsWidth }}>
         Points
       </Text>
-      <Text variant="label" tone="muted" align="center" style={{ minWidth: 54 * scale }}>
+      <Text variant="label" tone="muted" align="center" style={{ minWidth: mahjonggsWidth }}>
         Mahjs
       </Text>
     </Row>

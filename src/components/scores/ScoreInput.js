@@ -5,6 +5,10 @@ import { themedStyles, type } from '../../theme';
 import { Input } from '../common/TextField';
 
 const WIDTHS = { points: 96, mahjonggs: 54, number: 96 };
+const MAX_WIDTH_SCALE = 1.6;
+
+export const useScoreInputWidth = (fieldType) =>
+  WIDTHS[fieldType] * Math.min(useTextScale(), MAX_WIDTH_SCALE);
 
 // react-native-web applies selectTextOnFocus in a timeout, which can swallow a fast typist's first digit.
 const selectText = ({ target }) => target.select?.();
@@ -12,7 +16,7 @@ const selectText = ({ target }) => target.select?.();
 /** A numeric field. The system keyboard is suppressed because the iOS number pad has no minus key. */
 export const ScoreInput = ({ type: fieldType, isActive, invalid, value, onFocus, ...props }) => {
   const styles = useStyles();
-  const width = WIDTHS[fieldType] * Math.min(useTextScale(), 1.6);
+  const width = useScoreInputWidth(fieldType);
 
   function handleFocus(focusEvent) {
     if (HAS_MOUSE) selectText(focusEvent);

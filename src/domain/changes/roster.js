@@ -1,31 +1,29 @@
 // Edits to the roster itself: who is on it, what they are called, and their seating needs.
 import { createPlayer } from '../event/create.js';
-import { displayName, findPlayers } from '../event/players.js';
+import { displayName, findPlayers, normalizePlayerFields } from '../event/players.js';
 import { PLAYER_RULES } from '../event/settings.js';
 import { placeOf } from '../event/tables.js';
 import { fieldErrors } from '../fieldErrors.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
-import { formatCount, searchKey, tidy } from '../text.js';
+import { formatCount, searchKey } from '../text.js';
 import { withdraw } from './attendance.js';
 import {
-  hasAnyScore,
   firstUnseated,
+  hasAnyScore,
   requirePlayer,
   requireUnfinished,
   withPlayer,
 } from './lineup.js';
 import { dropPlan, followRoster, planStands } from './plan.js';
 
-const tidied = ({ name, clubId }) => ({ name: tidy(name), clubId: tidy(clubId ?? '') || null });
-
 /** `{ name, clubId }` messages for what is wrong with a typed player, or `{}`. */
-export const playerErrors = (fields) => fieldErrors(PLAYER_RULES, tidied(fields));
+export const playerErrors = (fields) => fieldErrors(PLAYER_RULES, normalizePlayerFields(fields));
 
 function checked(fields) {
   const [problem] = Object.values(playerErrors(fields));
   if (problem) throw new Refusal(problem);
-  return tidied(fields);
+  return normalizePlayerFields(fields);
 }
 
 export function namesakesOf(event, name) {

@@ -11,16 +11,15 @@ import { SETTING_RULES, wholeNumber } from './settings.js';
 
 const MAX_MOVEMENT_OFFSET = 20;
 
-const findFirstError = (rule, values) =>
-  values.map((value) => fieldErrors({ value: rule }, { value }).value).find(Boolean);
+const getValueError = (rule, value) => fieldErrors({ value: rule }, { value }).value;
 
 export const getRuleNumberError = (value) =>
-  findFirstError(wholeNumber(0, LARGEST_RULE_NUMBER), [value]);
+  getValueError(wholeNumber(0, LARGEST_RULE_NUMBER), value);
 
 export const MOVEMENT_RANGE = { min: -MAX_MOVEMENT_OFFSET, max: MAX_MOVEMENT_OFFSET };
 
 export const getOffsetError = (value) =>
-  findFirstError(wholeNumber(MOVEMENT_RANGE.min, MOVEMENT_RANGE.max), [value]);
+  getValueError(wholeNumber(MOVEMENT_RANGE.min, MOVEMENT_RANGE.max), value);
 
 /** Returns messages keyed by field name, or `{}`. Pass `event` when editing an existing event. */
 export function getSettingsErrors(values, event) {

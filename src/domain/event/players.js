@@ -1,6 +1,6 @@
 // Looking players up. Identity is the id; a number tells namesakes apart.
 import { cacheByIdentity } from '../cache.js';
-import { compareNames, searchKey } from '../text.js';
+import { compareNames, searchKey, tidy } from '../text.js';
 
 const indexById = cacheByIdentity((players) => new Map(players.map((each) => [each.id, each])));
 
@@ -41,3 +41,9 @@ export function findPlayers(players, query) {
       player.clubId?.toLowerCase() === wanted,
   );
 }
+
+/** Collapses whitespace in `name` and `clubId`. An empty `clubId` becomes null. */
+export const normalizePlayerFields = ({ name, clubId }) => ({
+  name: tidy(name),
+  clubId: tidy(clubId ?? '') || null,
+});

@@ -12,10 +12,10 @@ import { countOf, formatRank, listOf } from '../text.js';
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Null is an empty cell, and text that a spreadsheet would run as a formula is kept as text. */
-export const toCsv = (rows) =>
+const toCsv = (rows) =>
   `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: /^[=+\-@\t\r]/ })}\r\n`;
 
-const rankCell = (row) => (row.tied ? formatRank(row) : row.rank);
+const getRankCell = (row) => (row.tied ? formatRank(row) : row.rank);
 
 const notes = (...remarks) => remarks.filter(Boolean).join('; ');
 
@@ -31,7 +31,7 @@ export function standingsCsv(event) {
     const player = playerOf(event, row.playerId);
     const credited = numbers.filter((number) => row.cells[number - 1].credit);
     return [
-      rankCell(row),
+      getRankCell(row),
       ...playerCells(player),
       ...numbers.map((number) => row.cells[number - 1].points),
       ...[row.adjustment, row.total, row.mahjonggs, row.roundsPlayed],
@@ -144,7 +144,7 @@ export function seasonCsv(season, events, clubPlayers) {
   const lineFor = (row) => {
     const dropped = row.cells.flatMap((cell, index) => (cell.dropped ? [index + 1] : []));
     return [
-      ...[rankCell(row), row.name, ...row.cells.map(({ points }) => points)],
+      ...[getRankCell(row), row.name, ...row.cells.map(({ points }) => points)],
       ...[row.total, row.average, row.attended],
       notes(
         dropped.length > 0 && `Dropped session ${listOf(dropped)}`,
@@ -160,3 +160,18 @@ export function seasonCsv(season, events, clubPlayers) {
     ...seasonStandings(season, events, clubPlayers).map(lineFor),
   ]);
 }
+
+/** `rows` is the result of `getLadderRows`. */
+export const formatLadderCsv = (rows) =>
+  toCsv([
+    ['Rank', 'Name', 'Club ID', 'Rating', 'Change', 'Events', 'Notes'],
+    ...rows.map((row) => [
+      getRankCell(row),
+      row.name,
+      row.clubId,
+      row.rating,
+      row.change,
+      row.events,
+      row.provisional ? 'Provisional' : null,
+    ]),
+  ]);

@@ -1,7 +1,7 @@
-// Derives display, print and CSV data from the server's `{ events, players }`.
+// Derives the ladder's rows and history from the server's `{ events, players }`.
 import { cacheByIdentity } from '../cache.js';
 import { assignRanks } from '../standings/ranking.js';
-import { BLANK, compareNames, formatPoints, formatRank, searchKey } from '../text.js';
+import { BLANK, compareNames, searchKey, signed } from '../text.js';
 import { canBeRated } from './ladderResult.js';
 
 export const INITIAL_RATING = 1500;
@@ -13,8 +13,7 @@ export const RATING_EXPLANATION =
   'table, more so against higher-rated players. A rating is provisional until its player has ' +
   `been in ${PROVISIONAL_EVENT_COUNT} events.`;
 
-export const formatChange = (change) =>
-  change === 0 ? BLANK : `${change > 0 ? '+' : ''}${formatPoints(change)}`;
+export const formatChange = (change) => (change === 0 ? BLANK : signed(change));
 
 const getRatingChange = (history, index) =>
   history[index].rating - (history[index - 1]?.rating ?? INITIAL_RATING);
@@ -69,12 +68,3 @@ export function listLadderEvents(ladder, summaries) {
       second.date.localeCompare(first.date) || compareNames(first.name, second.name),
   );
 }
-
-export const toLadderCsvRows = (rows) => [
-  ['Rank', 'Name', 'Club ID', 'Rating', 'Change', 'Events', 'Notes'],
-  ...rows.map((row) => [
-    row.tied ? formatRank(row) : row.rank,
-    ...[row.name, row.clubId, row.rating, row.change, row.events],
-    row.provisional ? 'Provisional' : null,
-  ]),
-];

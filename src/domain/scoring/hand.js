@@ -9,6 +9,8 @@ export const HAND_TYPES = {
   unfinished: 'Unfinished',
 };
 
+export const NO_WINNER_TYPES = ['wallGame', 'unfinished'];
+
 export const isWin = ({ type }) => type === 'discard' || type === 'selfPick';
 
 // Singles and Pairs can never hold a joker, so its card value already allows for that.

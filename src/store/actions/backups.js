@@ -9,7 +9,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
 import { countOf, listOf } from '../../domain/text.js';
 import { pickFile, saveFile } from '../../service/files';
-import { useClub } from '../club';
+import { findSeason, useClub } from '../club';
 import { currentEvent, loadReadableEvents, openEvent, openEvents } from '../events';
 import { summaryFor, useLibrary } from '../library';
 import { clearNotice, notify } from '../notices';
@@ -41,7 +41,7 @@ export const backUpEvent = reported(async (eventId) => {
 });
 
 export const backUpSeason = reported(async (seasonId) => {
-  const season = useClub.getState().seasons.find(({ id }) => id === seasonId);
+  const season = findSeason(seasonId);
   const sessions = await openEvents(season.sessionIds.filter(summaryFor));
   return saveBackup(season.name, textOf(sessions, [season]));
 });

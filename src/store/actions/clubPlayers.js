@@ -1,7 +1,7 @@
 import { v4 as newId } from 'uuid';
 import { hasAnyScore, withPlayer } from '../../domain/changes/lineup.js';
 import { renamePlayer } from '../../domain/changes/roster.js';
-import { playerOf } from '../../domain/event/players.js';
+import { normalizePlayerFields, playerOf } from '../../domain/event/players.js';
 import { Refusal } from '../../domain/refusal.js';
 import {
   hasClubPlayer,
@@ -53,10 +53,11 @@ export async function linkEntries(event, entries) {
   if (acceptsNames === null) return null;
   return matches.map(({ entry, match, isCertain }) => {
     const linked = isCertain || acceptsNames ? match : null;
+    const { name, clubId } = normalizePlayerFields(entry);
     return {
       ...entry,
-      name: tidy(entry.name),
-      clubId: tidy(entry.clubId ?? '') || linked?.clubId || null,
+      name,
+      clubId: clubId || linked?.clubId || null,
       clubPlayerId: linked?.id ?? newId(),
     };
   });
@@ -117,8 +118,8 @@ async function replaceClubPlayer(sourceId, target, events) {
   await Promise.all(events.map(({ id }) => changeEvent(id, change)));
 }
 
-export const renameClubPlayer = reported(async (id, { name, clubId }) => {
-  const renamed = { id, name: tidy(name), clubId: tidy(clubId ?? '') || null };
+export const renameClubPlayer = reported(async (id, fields) => {
+  const renamed = { id, ...normalizePlayerFields(fields) };
   await replaceClubPlayer(id, renamed, await loadEventsWithPlayer(id));
   notifyOnceSaved(`${renamed.name} saved everywhere`);
   return true;

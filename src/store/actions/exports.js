@@ -1,7 +1,12 @@
 import { dayOf } from '../../domain/dates.js';
-import { handsCsv, scoresCsv, seasonCsv, standingsCsv, toCsv } from '../../domain/files/csv.js';
+import {
+  formatLadderCsv,
+  handsCsv,
+  scoresCsv,
+  seasonCsv,
+  standingsCsv,
+} from '../../domain/files/csv.js';
 import { fileName } from '../../domain/files/fileName.js';
-import { toLadderCsvRows } from '../../domain/plus/ladder.js';
 import { saveFile } from '../../service/files';
 import { openEvent } from '../events';
 import { notify } from '../notices';
@@ -30,5 +35,5 @@ export const exportSeasonStandings = reported((season, events, clubPlayers) =>
 );
 
 export const exportLadder = reported((rows) =>
-  saveCsv(['Club ladder', dayOf(Date.now())], toCsv(toLadderCsvRows(rows))),
+  saveCsv(['Club ladder', dayOf(Date.now())], formatLadderCsv(rows)),
 );

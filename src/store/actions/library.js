@@ -5,6 +5,7 @@ import { startFrom } from '../../domain/files/copies.js';
 import { daysLeft } from '../../domain/files/deleted.js';
 import { planRestore } from '../../domain/files/restore.js';
 import { Refusal } from '../../domain/refusal.js';
+import { detachSession } from '../../domain/season/sessions.js';
 import { countOf } from '../../domain/text.js';
 import { fromRecord } from '../../service/storage/eventRecord';
 import { useClub } from '../club';
@@ -73,11 +74,8 @@ export const deleteEvent = reported((eventId) => {
   const entry = moveToDeleted(eventId);
   forgetEvent(eventId);
   if (entry.seasonId) {
-    const without = (season) => ({
-      ...season,
-      sessionIds: season.sessionIds.filter((id) => id !== eventId),
-    });
-    useClub.change({ seasons: useClub.getState().seasons.map(without) });
+    const { seasons } = useClub.getState();
+    useClub.change({ seasons: seasons.map((season) => detachSession(season, eventId)) });
   }
   if (entry.practice) {
     erase([entry]);

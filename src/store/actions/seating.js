@@ -10,7 +10,7 @@ import { activePlayers, displayName } from '../../domain/event/players.js';
 import { sessionsOf } from '../../domain/standings/season.js';
 import { countOf, listOf } from '../../domain/text.js';
 import { changeEvent } from '../changeEvent';
-import { useClub } from '../club';
+import { findSeason } from '../club';
 import { currentEvent, openEvent, openEvents, thisMoment } from '../events';
 import { useLibrary } from '../library';
 import { ask, confirm } from '../notices';
@@ -20,7 +20,7 @@ import { reported } from './reported';
 export const usePlanning = create(() => ({}));
 
 function earlierSessions({ id, seasonId }) {
-  const season = useClub.getState().seasons.find((each) => each.id === seasonId);
+  const season = findSeason(seasonId);
   if (!season) return [];
   const summaries = Object.values(useLibrary.getState().summaries);
   const ids = sessionsOf(season, summaries).map((session) => session.id);

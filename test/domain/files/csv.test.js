@@ -1,8 +1,15 @@
 import Papa from 'papaparse';
 import { draftEvent } from '../../../dev/samples/draftEvent.js';
 import { playedEvent } from '../../../dev/samples/playedEvent.js';
-import { handsCsv, scoresCsv, standingsCsv } from '../../../src/domain/files/csv.js';
-import { createScoredEvent } from '../../support/scoredEvent.js';
+import {
+  formatLadderCsv,
+  handsCsv,
+  scoresCsv,
+  standingsCsv,
+} from '../../../src/domain/files/csv.js';
+import { getLadderRows } from '../../../src/domain/plus/ladder.js';
+import { rateResults } from '../../../src/domain/plus/ratings.js';
+import { createLadderResult, createScoredEvent } from '../../support/scoredEvent.js';
 
 const parseCsv = (csv) => Papa.parse(csv.trim(), { header: true }).data;
 
@@ -22,4 +29,13 @@ test('starts with a byte order mark', () => {
 
 test('exports one row per hand', async () => {
   expect(parseCsv(handsCsv(await playedEvent({ scoreMode: 'hands', closed: 1 })))).toHaveLength(16);
+});
+
+test('the ladder export marks tied ranks', () => {
+  const rows = getLadderRows(rateResults([createLadderResult({ Ann: 25, Bev: 25, Cy: 0 })]));
+  expect(parseCsv(formatLadderCsv(rows)).map((row) => `${row.Rank} ${row.Name}`)).toEqual([
+    'T1 Ann',
+    'T1 Bev',
+    '3 Cy',
+  ]);
 });

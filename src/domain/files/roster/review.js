@@ -1,8 +1,9 @@
 // What the director should look at before a list of players is added.
 import { cacheByIdentity } from '../../cache.js';
+import { normalizePlayerFields } from '../../event/players.js';
 import { PLAYER_RULES } from '../../event/settings.js';
 import { fieldErrors } from '../../fieldErrors.js';
-import { searchKey, tidy } from '../../text.js';
+import { searchKey } from '../../text.js';
 import { looksLikeSeveral } from './cells.js';
 
 // What is left of an accent when a file is saved or opened with the wrong encoding.
@@ -19,7 +20,7 @@ const REMARKS = {
 };
 
 const studied = cacheByIdentity(({ name, clubId, clubPlayerId = null }) => {
-  const player = { name: tidy(name), clubId: tidy(clubId ?? '') || null, clubPlayerId };
+  const player = { ...normalizePlayerFields({ name, clubId }), clubPlayerId };
   const errors = fieldErrors(PLAYER_RULES, player);
   const invalid = Object.keys(errors).length > 0;
   const oddity =
